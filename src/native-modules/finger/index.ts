@@ -1,0 +1,2 @@
+export {TalkBackSurface} from './TalkBackSurface';
+export {VoiceOverSurface} from './VoiceOverSurface';
