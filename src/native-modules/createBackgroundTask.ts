@@ -112,6 +112,8 @@ function toNotifee({title, body, actions}: TaskNotification): Notification {
         AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
       ],
       category: AndroidCategory.NAVIGATION,
+      // Android 7 has no channels.
+      importance: AndroidImportance.LOW,
       smallIcon: 'ic_notification',
       ongoing: true,
       autoCancel: false,

@@ -2,8 +2,6 @@ import CompassHeading from 'react-native-compass-heading';
 
 import type {Compass} from '@/ports/Compass';
 
-import {once} from './once';
-
 // A hand that holds a phone trembles by less than this.
 const SMALLEST_TURN_DEG = 3;
 
@@ -25,7 +23,15 @@ export function createCompass(): Compass {
 
       // A compass that cannot start is as silent as a missing one.
       CompassHeading.start(SMALLEST_TURN_DEG, onReading).catch(() => {});
-      return once(() => CompassHeading.stop());
+
+      // A second stop would end whichever watch came after this one.
+      let isWatching = true;
+      return () => {
+        if (isWatching) {
+          isWatching = false;
+          CompassHeading.stop();
+        }
+      };
     },
   };
 }

@@ -3,6 +3,7 @@ import type {
   GeolocationError,
   GeolocationResponse,
 } from '@react-native-community/geolocation';
+import {AppState, Platform} from 'react-native';
 
 import type {Fix} from '@/models/Fix';
 
@@ -35,6 +36,11 @@ function fixFrom(coords: Partial<GeolocationResponse['coords']>) {
   });
   return fixes[0];
 }
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 it('allows background updates and asks for no permission itself', () => {
   createLocationSource();
@@ -102,4 +108,52 @@ it('leaves a newer watch running when an old one is stopped again', () => {
   stopOld();
 
   expect(clearWatch.mock.calls).toEqual([[1000]]);
+});
+
+it.each([
+  ['android', 'background'],
+  ['ios', 'active'],
+] as const)(
+  'restarts the receiver for a new watch on %s when %s',
+  (os, state) => {
+    Platform.OS = os;
+    AppState.currentState = state;
+    const location = createLocationSource();
+    const stop = location.watch(jest.fn(), jest.fn());
+
+    stop();
+    location.watch(jest.fn(), jest.fn());
+
+    expect(watchPosition).toHaveBeenCalledTimes(2);
+  },
+);
+
+describe('on a locked iPhone', () => {
+  beforeEach(() => {
+    Platform.OS = 'ios';
+    AppState.currentState = 'background';
+  });
+
+  it('hands the running updates to a watch that replaces the old one', async () => {
+    const location = createLocationSource();
+    const stop = location.watch(jest.fn(), jest.fn());
+    const onFault = jest.fn();
+
+    stop();
+    location.watch(jest.fn(), onFault);
+    await Promise.resolve();
+    watchPosition.mock.calls[0][1]?.({code: 2} as GeolocationError);
+
+    expect(clearWatch).not.toHaveBeenCalled();
+    expect(onFault).toHaveBeenCalledTimes(1);
+  });
+
+  it('switches the GPS off when no watch follows', async () => {
+    const stop = createLocationSource().watch(jest.fn(), jest.fn());
+
+    stop();
+    await Promise.resolve();
+
+    expect(clearWatch).toHaveBeenCalledTimes(1);
+  });
 });

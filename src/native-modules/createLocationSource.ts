@@ -1,10 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
 import type {GeolocationResponse} from '@react-native-community/geolocation';
+import {AppState, Platform} from 'react-native';
 
 import type {Fix} from '@/models/Fix';
 import type {LocationSource} from '@/ports/LocationSource';
-
-import {once} from './once';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -17,6 +16,11 @@ const WATCH_OPTIONS = {
   fastestInterval: FIX_INTERVAL_MS,
 };
 
+interface Watcher {
+  onFix: (fix: Fix) => void;
+  onFault: () => void;
+}
+
 export function createLocationSource(): LocationSource {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
@@ -25,14 +29,40 @@ export function createLocationSource(): LocationSource {
     locationProvider: 'playServices',
   });
 
+  let watchId: number | null = null;
+  let watcher: Watcher | null = null;
+
+  function clearIfUnwatched(): void {
+    if (!watcher && watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+  }
+
+  function stop(stopped: Watcher): void {
+    if (stopped !== watcher) {
+      return;
+    }
+    watcher = null;
+    if (Platform.OS === 'ios' && AppState.currentState === 'background') {
+      // iOS may suspend an app whose updates were started in the background.
+      // So a watch that replaces this one at once takes over its updates.
+      Promise.resolve().then(clearIfUnwatched);
+    } else {
+      clearIfUnwatched();
+    }
+  }
+
   return {
     watch(onFix, onFault) {
-      const id = Geolocation.watchPosition(
-        position => onFix(toFix(position)),
-        () => onFault(),
+      const started = {onFix, onFault};
+      watcher = started;
+      watchId ??= Geolocation.watchPosition(
+        position => watcher?.onFix(toFix(position)),
+        () => watcher?.onFault(),
         WATCH_OPTIONS,
       );
-      return once(() => Geolocation.clearWatch(id));
+      return () => stop(started);
     },
   };
 }
