@@ -1,0 +1,94 @@
+import {speakingAtom} from '@/atoms/speech';
+import {type Message, PRIORITIES} from '@/models/Message';
+import type {Clock} from '@/ports/Clock';
+import {minBy} from '@/utils/list';
+
+import type {Store} from '../Base';
+import type {Mouth} from './Mouth';
+
+interface Entry {
+  message: Message;
+  done: () => void;
+}
+
+/** Decides what is said next, and what may cut off what. */
+export class SpeechQueue {
+  private current: Entry | null = null;
+  private waiting: Entry[] = [];
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly store: Store,
+    private readonly mouth: Mouth,
+  ) {}
+
+  add(message: Message): Promise<void> {
+    return new Promise(done => {
+      this.drop(other => hasSameTopic(message, other));
+      const entry = {message, done};
+      if (!this.current) {
+        this.begin(entry, cutsIn(message));
+      } else if (
+        cutsIn(message) &&
+        this.current.message.priority !== 'urgent'
+      ) {
+        this.setAside(this.current, message);
+        this.begin(entry, true);
+      } else {
+        this.waiting.push(entry);
+      }
+    });
+  }
+
+  drop(isStale: (message: Message) => boolean): void {
+    const stale = this.waiting.filter(({message}) => isStale(message));
+    this.waiting = this.waiting.filter(entry => !stale.includes(entry));
+    stale.forEach(entry => entry.done());
+  }
+
+  /** What is cut off is said again afterwards, unless the user has moved on from it. */
+  private setAside(entry: Entry, cutBy: Message): void {
+    const areBothAnswers =
+      entry.message.priority === 'answer' && cutBy.priority === 'answer';
+    if (
+      areBothAnswers ||
+      hasSameTopic(entry.message, cutBy) ||
+      entry.message.text === cutBy.text
+    ) {
+      entry.done();
+    } else {
+      this.waiting.unshift(entry);
+    }
+  }
+
+  private begin(entry: Entry, interrupt: boolean): void {
+    this.current = entry;
+    this.store.set(speakingAtom, entry.message);
+    this.mouth.utter(entry.message, interrupt, () => {
+      entry.done();
+      this.beginNext();
+    });
+  }
+
+  private beginNext(): void {
+    this.drop(({expiresAt = Infinity}) => expiresAt < this.clock.now());
+    const next = minBy(this.waiting, ({message}) =>
+      PRIORITIES.indexOf(message.priority),
+    );
+    this.waiting = this.waiting.filter(entry => entry !== next);
+    if (next) {
+      this.begin(next, false);
+    } else {
+      this.current = null;
+      this.store.set(speakingAtom, null);
+    }
+  }
+}
+
+function cutsIn({priority}: Message): boolean {
+  return priority === 'urgent' || priority === 'answer';
+}
+
+function hasSameTopic(a: Message, b: Message): boolean {
+  return a.topic !== undefined && a.topic === b.topic;
+}
