@@ -1,0 +1,38 @@
+import type {LatLon} from '@/models/Geo';
+import {boxAround, containsPoint} from '@/utils/box';
+import {metresBetween} from '@/utils/geo';
+import {minBy} from '@/utils/list';
+
+import {type Junction, junctionAt} from './Junction';
+import {type RoadGraph, canBeArm} from './RoadGraph';
+
+/** The junction with a point in reach where two different streets meet. */
+export function junctionNear(
+  graph: RoadGraph,
+  point: LatLon,
+  reachM: number,
+): Junction | undefined {
+  const box = boxAround(point, reachM);
+  const corners = graph.map
+    .segmentsIn(box)
+    .filter(canBeArm)
+    .flatMap(segment =>
+      segment.points.filter(other => containsPoint(box, other)),
+    )
+    .filter(
+      other => metresBetween(point, other) <= reachM && isCorner(graph, other),
+    );
+  const nearest = minBy(corners, corner => metresBetween(point, corner));
+  const junction = nearest && junctionAt(graph, nearest);
+  return junction?.kind === 'junction' || junction?.kind === 'roundabout'
+    ? junction
+    : undefined;
+}
+
+function isCorner(graph: RoadGraph, point: LatLon): boolean {
+  const [first, ...others] = graph.linksAt(point).map(link => link.segment);
+  return (
+    others.length > 1 &&
+    others.some(({name, shape}) => name !== first.name || shape !== first.shape)
+  );
+}
