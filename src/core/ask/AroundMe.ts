@@ -1,0 +1,180 @@
+import {aroundAtom} from '@/atoms/map';
+import {favouritesAtom} from '@/atoms/saved';
+import {t} from '@/i18n';
+import {
+  clauses,
+  clockWords,
+  compassWord,
+  distanceWords,
+  sentences,
+} from '@/i18n/phrases';
+import type {LatLon} from '@/models/Geo';
+import type {NearbyFilter, NearbyThing, Thing} from '@/models/NearbyThing';
+import {ANSWER_LIMIT_MS} from '@/ports/AddressService';
+import {boxAround} from '@/utils/box';
+import {bearingBetween, metresBetween} from '@/utils/geo';
+import {sortBy} from '@/utils/list';
+import {within} from '@/utils/time';
+
+import type {Base} from '../Base';
+import {isAccurate} from '../position/fixQuality';
+import type {Whereabouts} from '../position/Whereabouts';
+import {explainingWait} from '../speech/explainingWait';
+import {currentOutage} from '../streets/supply/callService';
+import type {StreetSupply} from '../streets/supply/StreetSupply';
+import {
+  AROUND_M,
+  favouritesNear,
+  landmarksNear,
+  streetsNear,
+} from './thingsNear';
+
+const SPOKEN_COUNT = 5;
+// Any nearer, and a direction means nothing.
+const HERE_M = 3;
+
+interface Viewpoint {
+  origin: LatLon;
+  /** Null where directions are given by the compass. */
+  facingDeg: number | null;
+  isUncertain: boolean;
+}
+
+export class AroundMe {
+  private viewpoint: Viewpoint | null = null;
+  /** Changes with each question, so that a late answer to an old one is dropped. */
+  private question = {};
+
+  constructor(
+    private readonly base: Base,
+    private readonly whereabouts: Whereabouts,
+    private readonly streets: StreetSupply,
+  ) {}
+
+  /** Looks around a spot on the map, or around the user. */
+  async ask(spot?: LatLon): Promise<void> {
+    const {speech, store} = this.base;
+    const question = {};
+    this.question = question;
+    if (!spot && !(await this.whereabouts.gate.ensure('aroundMe'))) {
+      return;
+    }
+    speech.show('aroundMe', t('around.looking'));
+    const viewpoint = await explainingWait(
+      this.base,
+      'aroundMe',
+      t('around.looking'),
+      this.survey(spot),
+    );
+    if (this.question === question) {
+      this.viewpoint = viewpoint;
+      this.show(store.get(aroundAtom).filter);
+    }
+  }
+
+  show(filter: NearbyFilter): void {
+    const {speech, store} = this.base;
+    const {viewpoint} = this;
+    const things = viewpoint ? this.thingsAround(viewpoint, filter) : [];
+    store.set(aroundAtom, {filter, things});
+    speech.answer(
+      'aroundMe',
+      viewpoint
+        ? this.summary(viewpoint, things)
+        : t(`location.${this.whereabouts.gate.problem ?? 'noFix'}`),
+    );
+  }
+
+  close(): void {
+    this.question = {};
+    this.viewpoint = null;
+    this.streets.release(this);
+    this.base.store.set(aroundAtom, {filter: 'all', things: []});
+  }
+
+  private async survey(spot?: LatLon): Promise<Viewpoint | null> {
+    const viewpoint = spot
+      ? {origin: spot, facingDeg: null, isUncertain: false}
+      : await this.ownViewpoint();
+    if (viewpoint) {
+      await within(
+        this.base.clock,
+        ANSWER_LIMIT_MS,
+        this.streets.load(this, boxAround(viewpoint.origin, AROUND_M)),
+      );
+    }
+    return viewpoint;
+  }
+
+  private async ownViewpoint(): Promise<Viewpoint | null> {
+    const {position, bearings} = this.whereabouts;
+    const fix = await position.waitForFix();
+    const heading = fix && (await bearings.headingAt(fix));
+    return (
+      fix && {
+        origin: fix,
+        facingDeg: heading?.degrees ?? null,
+        isUncertain: !isAccurate(fix),
+      }
+    );
+  }
+
+  private thingsAround(
+    viewpoint: Viewpoint,
+    filter: NearbyFilter,
+  ): NearbyThing[] {
+    const {origin} = viewpoint;
+    const {map} = this.streets;
+    const things =
+      filter === 'street'
+        ? streetsNear(map, origin)
+        : [
+            ...favouritesNear(this.base.store.get(favouritesAtom), origin),
+            ...landmarksNear(map, origin),
+          ];
+    const wanted = things.filter(
+      ({kind}) => filter === 'all' || kind === filter,
+    );
+    return sortBy(wanted, thing => metresBetween(origin, thing)).map(thing => ({
+      thing,
+      where: () => this.whereWords(viewpoint, thing),
+    }));
+  }
+
+  private whereWords({origin, facingDeg}: Viewpoint, thing: Thing): string {
+    const metres = metresBetween(origin, thing);
+    if (metres < HERE_M) {
+      return t('around.here');
+    }
+    const bearingDeg = bearingBetween(origin, thing);
+    return clauses(
+      distanceWords(metres, this.base.settings.current.units),
+      facingDeg === null
+        ? compassWord(bearingDeg)
+        : clockWords(bearingDeg - facingDeg),
+    );
+  }
+
+  private summary(
+    {origin, isUncertain}: Viewpoint,
+    things: NearbyThing[],
+  ): string {
+    const {map} = this.streets;
+    const isComplete = map.coversAll(boxAround(origin, AROUND_M));
+    const gap = map.covers(origin)
+      ? t('around.partial')
+      : t(`place.${currentOutage(this.base)}`);
+    return sentences(
+      isUncertain && t('location.uncertain'),
+      !isComplete && gap,
+      ...things
+        .slice(0, SPOKEN_COUNT)
+        .map(({thing, where}) => clauses(thing.name, thing.what, where())),
+      isComplete &&
+        things.length === 0 &&
+        t('around.nothing', {
+          distance: distanceWords(AROUND_M, this.base.settings.current.units),
+        }),
+    );
+  }
+}
