@@ -6,6 +6,7 @@ import {AppRegistry, Platform} from 'react-native';
 import {createCore} from '@/core/createCore';
 import {createPhonePorts} from '@/native-modules/createPhonePorts';
 import {TalkBackSurface, VoiceOverSurface} from '@/native-modules/finger';
+import {moveFocus} from '@/native-modules/moveFocus';
 
 import App from './App';
 import {name} from './app.json';
@@ -18,7 +19,7 @@ const core = createCore(ports);
 const Surface = Platform.OS === 'ios' ? VoiceOverSurface : TalkBackSurface;
 
 function Root() {
-  return <App core={core} Surface={Surface} />;
+  return <App core={core} Surface={Surface} moveFocus={moveFocus} />;
 }
 
 AppRegistry.registerComponent(name, () => Root);

@@ -2,6 +2,8 @@ import {atom} from 'jotai/vanilla';
 
 import type {LatLon} from '@/models/Geo';
 
+import {favouritesAtom} from './saved';
+
 export const monitorOnAtom = atom(false);
 
 export const hushedAtom = atom(false);
@@ -12,6 +14,11 @@ export const followedStreetAtom = atom<string | undefined>(undefined);
 export const lastStopPassedAtom = atom<string | null>(null);
 
 export const reportTargetIdAtom = atom<string | null>(null);
+
+export const reportTargetAtom = atom(get => {
+  const targetId = get(reportTargetIdAtom);
+  return get(favouritesAtom).find(({id}) => id === targetId);
+});
 
 export const reportStartAtom = atom<LatLon | null>(null);
 

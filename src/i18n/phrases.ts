@@ -68,6 +68,15 @@ export function ageWords(ms: number): string {
     : t('measure.seconds', {count: Math.floor(ms / SECOND_MS)});
 }
 
+/** "7 January 2027". */
+export function dateWords(isoDate: string): string {
+  return new Date(isoDate).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+}
+
 export function sizeWords(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1000);
   return kilobytes < 1000

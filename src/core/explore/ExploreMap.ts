@@ -91,6 +91,7 @@ export class ExploreMap {
 
   touch(touch: XY): void {
     const {view} = this.camera;
+    this.base.speech.stopWaitingForFocus();
     if (hasCentre(view)) {
       const point = fromTouch(view, this.base.store.get(mapBearingAtom), touch);
       this.finger.moveTo(point);

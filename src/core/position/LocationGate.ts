@@ -52,6 +52,11 @@ export class LocationGate {
     return permissions.requestBackgroundLocation();
   }
 
+  /** For a screen that is better with a position, but would not ask for one. */
+  async isGranted(): Promise<boolean> {
+    return (await this.base.permissions.checkLocation()) === 'precise';
+  }
+
   /** Looks without asking or speaking. */
   async findProblem(): Promise<LocationProblem | null> {
     return this.record(await this.base.permissions.checkLocation());

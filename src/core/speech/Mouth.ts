@@ -26,26 +26,34 @@ export class Mouth {
     this.overdue = new Alarm(ports.clock);
   }
 
+  get usesScreenReader(): boolean {
+    return this.ports.inFront.get() && this.ports.screenReader.isOn();
+  }
+
   /** Calls `onEnd` once, unless a later message takes over first. */
   utter(
     {text, needsOwnVoice}: Message,
     interrupt: boolean,
     onEnd: () => void,
   ): void {
-    const {inFront, screenReader} = this.ports;
     this.onEnd = onEnd;
     const finish = (): void => {
       if (this.onEnd === onEnd) {
-        this.onEnd = null;
-        this.overdue.clear();
+        this.abandon();
         onEnd();
       }
     };
-    if (inFront.get() && screenReader.isOn() && !needsOwnVoice) {
+    if (this.usesScreenReader && !needsOwnVoice) {
       this.announce(text, interrupt, finish);
     } else {
       this.speak(text, finish);
     }
+  }
+
+  /** Stops waiting for the end of the message. */
+  abandon(): void {
+    this.onEnd = null;
+    this.overdue.clear();
   }
 
   private announce(text: string, interrupt: boolean, finish: () => void): void {

@@ -11,6 +11,7 @@ import {SpeechQueue} from './SpeechQueue';
 
 /** All that the app says goes through here, and is kept for Repeat. */
 export class Speech {
+  private readonly mouth: Mouth;
   private readonly queue: SpeechQueue;
   private unspokenNotices: string[] | null = [];
 
@@ -18,10 +19,10 @@ export class Speech {
     ports: Ports,
     private readonly store: Store,
   ) {
-    const mouth = new Mouth(ports, store, () =>
+    this.mouth = new Mouth(ports, store, () =>
       this.news('app', t('app.voiceBack')),
     );
-    this.queue = new SpeechQueue(ports.clock, store, mouth);
+    this.queue = new SpeechQueue(ports.clock, store, this.mouth);
   }
 
   /** Resolves once the message has been spoken or dropped. */
@@ -65,6 +66,17 @@ export class Speech {
     this.queue.drop(isStale);
   }
 
+  /** A screen reader drops what it is saying when its focus moves, so messages wait a moment. */
+  waitForFocus(): void {
+    if (this.mouth.usesScreenReader) {
+      this.queue.holdForFocus();
+    }
+  }
+
+  stopWaitingForFocus(): void {
+    this.queue.release();
+  }
+
   /** A trouble that is spoken, and stays on Home until dismissed. */
   notice(text: string): void {
     this.store.set(noticesAtom, notices => unique([...notices, text]));
@@ -75,7 +87,7 @@ export class Speech {
     }
   }
 
-  /** Notices raised at launch wait for this, or the first screen's heading would cut them off. */
+  /** Notices raised at launch wait for this, since it is not yet known whether a screen reader is on. */
   startSpeakingNotices(): void {
     this.unspokenNotices?.forEach(text => this.news('app', text));
     this.unspokenNotices = null;

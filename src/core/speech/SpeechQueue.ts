@@ -2,9 +2,13 @@ import {speakingAtom} from '@/atoms/speech';
 import {type Message, PRIORITIES} from '@/models/Message';
 import type {Clock} from '@/ports/Clock';
 import {minBy} from '@/utils/list';
+import {Alarm} from '@/utils/time';
 
 import type {Store} from '../Base';
 import type {Mouth} from './Mouth';
+
+// Long enough for a screen reader to read a heading.
+const FOCUS_SETTLES_MS = 1000;
 
 interface Entry {
   message: Message;
@@ -15,18 +19,24 @@ interface Entry {
 export class SpeechQueue {
   private current: Entry | null = null;
   private waiting: Entry[] = [];
+  private begunAt = 0;
+  private readonly hold: Alarm;
 
   constructor(
     private readonly clock: Clock,
     private readonly store: Store,
     private readonly mouth: Mouth,
-  ) {}
+  ) {
+    this.hold = new Alarm(clock);
+  }
 
   add(message: Message): Promise<void> {
     return new Promise(done => {
       this.drop(other => hasSameTopic(message, other));
       const entry = {message, done};
-      if (!this.current) {
+      if (this.mustWait(entry)) {
+        this.waiting.push(entry);
+      } else if (!this.current) {
         this.begin(entry, cutsIn(message));
       } else if (
         cutsIn(message) &&
@@ -46,6 +56,32 @@ export class SpeechQueue {
     stale.forEach(entry => entry.done());
   }
 
+  /** A message that has only just begun was about to be cut off, and is said again afterwards. */
+  holdForFocus(): void {
+    const {current} = this;
+    this.hold.set(FOCUS_SETTLES_MS, () => this.release());
+    if (
+      current &&
+      this.mustWait(current) &&
+      this.clock.now() - this.begunAt < FOCUS_SETTLES_MS
+    ) {
+      this.mouth.abandon();
+      this.waiting.unshift(current);
+      this.beginNext();
+    }
+  }
+
+  release(): void {
+    this.hold.clear();
+    if (!this.current) {
+      this.beginNext();
+    }
+  }
+
+  private mustWait({message}: Entry): boolean {
+    return this.hold.isSet && message.priority !== 'urgent';
+  }
+
   /** What is cut off is said again afterwards, unless the user has moved on from it. */
   private setAside(entry: Entry, cutBy: Message): void {
     const areBothAnswers =
@@ -63,6 +99,7 @@ export class SpeechQueue {
 
   private begin(entry: Entry, interrupt: boolean): void {
     this.current = entry;
+    this.begunAt = this.clock.now();
     this.store.set(speakingAtom, entry.message);
     this.mouth.utter(entry.message, interrupt, () => {
       entry.done();
@@ -72,7 +109,8 @@ export class SpeechQueue {
 
   private beginNext(): void {
     this.drop(({expiresAt = Infinity}) => expiresAt < this.clock.now());
-    const next = minBy(this.waiting, ({message}) =>
+    const ready = this.waiting.filter(entry => !this.mustWait(entry));
+    const next = minBy(ready, ({message}) =>
       PRIORITIES.indexOf(message.priority),
     );
     this.waiting = this.waiting.filter(entry => entry !== next);

@@ -10,8 +10,7 @@ export const common = {
   repeat: 'Repeat',
   nothingToRepeat: 'Nothing to repeat',
   moreFor: 'More for {{name}}',
-  less: 'Less: {{name}}',
-  greater: 'More: {{name}}',
+
   notSaved: 'Not saved. The phone’s storage may be full.',
   attribution: '© OpenStreetMap contributors',
 };
@@ -87,7 +86,7 @@ export const home = {
   speakLocation: 'Speak my location',
   monitorOn: 'Turn Monitor on',
   monitorOff: 'Turn Monitor off',
-  repeatMonitor: 'Repeat Monitor',
+  speakAround: 'Speak what is around me',
   openMonitor: 'Open Monitor',
   reportingTo: 'On, to {{name}}',
 };

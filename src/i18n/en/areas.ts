@@ -9,7 +9,10 @@ export const areas = {
   choose: 'Choose the favourite at its centre',
   around: 'Around {{name}}',
   radius: 'Radius',
+  contents:
+    'An area holds streets, house numbers, stops and shops. The largest can be a download of several megabytes.',
   download: 'Download',
+  chooseAgain: 'Choose another favourite',
   name: '{{name}}, {{radius}}',
   unnamed: 'Unnamed place',
   started: 'Downloading {{area}}',
@@ -41,5 +44,6 @@ export const areas = {
   cancel: 'Cancel download',
   actionOn: '{{action}}: {{area}}',
   deleteTitle: 'Delete this offline area?',
-  deleteText: '{{area}} will need a connection again. The favourite stays.',
+  deleteText:
+    '{{area}}. Its streets will need a connection again. The favourite stays.',
 };

@@ -10,7 +10,9 @@ export const favourites = {
   edit: 'Edit',
   share: 'Share',
   shareAll: 'Share all',
-  select: 'Choose some to share',
+  select: 'Share some',
+  stopSelecting: 'Done',
+  away: '{{distance}} {{direction}}',
   shareSelected: 'Share {{count}} chosen',
   selecting: 'Choose the favourites to share',
   alertAt: 'Alert at {{distance}}',
@@ -39,8 +41,7 @@ export const editor = {
     centre: 'Map centre',
     place: 'Chosen place',
   },
-  positionMissing:
-    'No GPS position yet, so this place cannot be saved. Try again in a moment.',
+  notSaved: 'Not saved',
   alertDistance: {
     metric: 'Alert distance in metres',
     imperial: 'Alert distance in feet',

@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
   invitation: 'Changes take effect at once.',
+  decrease: 'Decrease {{name}}',
+  increase: 'Increase {{name}}',
   speech: 'Speech',
   units: 'Units',
   metric: 'Metric',

@@ -1,6 +1,7 @@
 import {t} from '@/i18n';
 import type {Fix} from '@/models/Fix';
 import {angleToLine} from '@/utils/geo';
+import {clamp} from '@/utils/units';
 
 import {
   type StreetMatch,
@@ -18,13 +19,12 @@ const LEAVING_MARGIN_M = 12;
 // A train crosses streets without being on them.
 const RIDING_ALONG_DEG = 25;
 
-/**
- * How far new words must hold before they are said. GPS strays for a few seconds
- * at a time, and a railway can run beside a street for a long way.
- */
+// A railway can run beside a street for a while. A vehicle that follows streets this far is on them.
+const ROAD_VEHICLE_AFTER_M = 400;
+// GPS strays for a few seconds at a time, so new words must hold this far before they are said.
 const MUST_HOLD_M = {
-  walking: {turned: 0, joined: 0, near: 20, away: 30},
-  riding: {turned: 20, joined: 400, near: 100, away: 300},
+  walking: {on: 0, near: 20, away: 30},
+  riding: {on: 20, near: 160, away: 300},
 };
 
 export interface Standing {
@@ -39,6 +39,7 @@ export class StreetTracker {
   private readonly follower = new StreetFollower();
   private settled = {words: '', isOn: false};
   private pending = {words: '', heldM: 0};
+  private alongStreetsM = 0;
 
   update(
     map: StreetMap,
@@ -47,20 +48,25 @@ export class StreetTracker {
     isRiding: boolean,
   ): Standing {
     const match = this.follower.follow(map, fix, stride);
-    const on =
-      match && this.isOn(match, fix, isRiding ? stride.courseDeg : null)
-        ? match
-        : null;
+    const fits =
+      match !== undefined &&
+      this.fits(match, fix, isRiding ? stride.courseDeg : null);
+    this.alongStreetsM = clamp(
+      this.alongStreetsM + (fits ? stride.metres : -stride.metres),
+      {min: 0, max: ROAD_VEHICLE_AFTER_M},
+    );
+    const wasOffStreet = this.settled.words !== '' && !this.settled.isOn;
+    const mayBeTrain =
+      isRiding && wasOffStreet && this.alongStreetsM < ROAD_VEHICLE_AFTER_M;
+    const on = fits && !mayBeTrain ? match : null;
     const words = on ? onWords(on) : offStreetWords(map, fix, match);
 
     const heldM =
       (words === this.pending.words ? this.pending.heldM : 0) + stride.metres;
     this.pending = {words, heldM};
-    const {turned, joined, near, away} =
-      MUST_HOLD_M[isRiding ? 'riding' : 'walking'];
-    const toBeOnM = this.settled.isOn ? turned : joined;
-    const toBeOffM = match ? near : away;
-    if (!this.settled.words || heldM >= (on ? toBeOnM : toBeOffM)) {
+    const mustHoldM = MUST_HOLD_M[isRiding ? 'riding' : 'walking'];
+    const offStreet = match ? 'near' : 'away';
+    if (!this.settled.words || heldM >= mustHoldM[on ? 'on' : offStreet]) {
       this.settled = {words, isOn: on !== null};
     }
     return {
@@ -69,7 +75,7 @@ export class StreetTracker {
     };
   }
 
-  private isOn(
+  private fits(
     match: StreetMatch,
     fix: Fix,
     vehicleCourseDeg: number | null,

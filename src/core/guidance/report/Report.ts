@@ -1,6 +1,7 @@
 import {
   reportProgressAtom,
   reportStartAtom,
+  reportTargetAtom,
   reportTargetIdAtom,
 } from '@/atoms/guidance';
 import {t} from '@/i18n';
@@ -40,7 +41,7 @@ export class Report implements Guide {
     private readonly base: Base,
     private readonly gate: LocationGate,
     private readonly outing: Outing,
-    private readonly favourites: Favourites,
+    favourites: Favourites,
   ) {
     this.nextMessage = new Alarm(base.clock);
     favourites.onDelete(({id, name}) => {
@@ -78,7 +79,7 @@ export class Report implements Guide {
 
   onFix(fix: Fix): void {
     const {store, settings} = this.base;
-    const target = this.favourites.byId(store.get(reportTargetIdAtom));
+    const target = store.get(reportTargetAtom);
     if (!target) {
       return;
     }

@@ -53,7 +53,7 @@ export class Transfer {
       return false;
     }
     this.base.store.set(importPlanAtom, plan);
-    this.base.speech.show('favourites', previewWords(plan));
+    this.say(previewWords(plan));
     return true;
   }
 
@@ -93,7 +93,9 @@ export class Transfer {
     }
   }
 
+  /** Each of these comes just as a system sheet or a screen closes. */
   private say(text: string): void {
+    this.base.speech.waitForFocus();
     this.base.speech.answer('favourites', text);
   }
 }
