@@ -1,0 +1,20 @@
+import {useCallback} from 'react';
+import type {HostInstance} from 'react-native';
+
+import {useWiring} from './useWiring';
+
+/** Moves the screen reader's focus without cutting off what the app has to say. */
+export function useMoveFocus(): (
+  view: HostInstance | null | undefined,
+) => void {
+  const {core, moveFocus} = useWiring();
+  return useCallback(
+    view => {
+      if (view) {
+        core.speech.waitForFocus();
+        moveFocus(view);
+      }
+    },
+    [core, moveFocus],
+  );
+}
