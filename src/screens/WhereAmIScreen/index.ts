@@ -1,0 +1,1 @@
+export {WhereAmIScreen} from './WhereAmIScreen';
