@@ -52,7 +52,6 @@ export async function playStep(stage: Stage, step: Step): Promise<void> {
       readFileSync(resolve(folder, step.import)),
     );
     if (await core.transfer.openFile()) {
-      core.speech.repeat('favourites');
       core.transfer.confirmImport();
     }
   }

@@ -4,6 +4,8 @@ import type {Element, Tags} from '@/osm/overpass/Element';
 import {readStreetReply} from '@/osm/overpass/readReply';
 import {movedBy} from '@/utils/geo';
 
+import {joinWays} from './joinWays';
+
 const ORIGIN = {lat: 52.20225, lon: -1.2015};
 
 /** Metres east and north of the origin. */
@@ -56,6 +58,12 @@ export class TownPlan {
       {'addr:housenumber': String(number), 'addr:street': street},
       point,
     );
+  }
+
+  /** Gives each street a point wherever another way or a node meets it, unless one is a bridge. */
+  joinUp(): this {
+    joinWays(this.elements);
+    return this;
   }
 
   add(element: Omit<Element, 'id'> & {id?: number}): this {
