@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useProminentSize} from '@/hooks/useEm';
 import {useLastMessage} from '@/hooks/useLastMessage';
 import {useCore} from '@/hooks/useWiring';
 import type {Feature} from '@/models/Feature';
 
 import {ActionButton} from './ActionButton';
 import {Card} from './Layout';
-import {BodyText, LargeText} from './Typography';
+import {BodyText, LabelText} from './Typography';
 
 interface Props {
   feature: Feature;
@@ -25,10 +26,11 @@ export function LastMessage({
   const {t} = useTranslation();
   const {speech} = useCore();
   const message = useLastMessage(feature);
+  const size = useProminentSize();
   return (
     <Card>
       {message ? (
-        <LargeText>{message}</LargeText>
+        <LabelText $size={size}>{message}</LabelText>
       ) : (
         <BodyText $colour="textMuted">{placeholder}</BodyText>
       )}

@@ -12,7 +12,8 @@ import {Card} from './Layout';
 import {BodyText} from './Typography';
 
 // With less room than this, the button drops below the words.
-const LEAST_TEXT_EMS = 8;
+const LEAST_TEXT_EMS = {short: 8, long: 20};
+const LONG_FROM_CHARACTERS = 90;
 
 /** A feature's last words beside its Repeat, where they share the screen with a list or a form. */
 export function StatusLine({
@@ -25,12 +26,13 @@ export function StatusLine({
   const {t} = useTranslation();
   const {speech} = useCore();
   const message = useLastMessage(feature);
+  const isLong = (message?.length ?? 0) >= LONG_FROM_CHARACTERS;
   return (
     <Line>
       <Words
-        $size="title"
+        $size={message && !isLong ? 'title' : 'body'}
         $weight={message ? 'bold' : 'regular'}
-        $basis={useEm() * LEAST_TEXT_EMS}>
+        $basis={useEm() * LEAST_TEXT_EMS[isLong ? 'long' : 'short']}>
         {message ?? placeholder}
       </Words>
       <IconButton
@@ -46,6 +48,7 @@ const Line = styled(Card)`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: center;
+  justify-content: flex-end;
   padding: 8px 8px 8px 16px;
 `;
 

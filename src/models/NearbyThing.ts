@@ -15,12 +15,12 @@ export interface Thing extends LatLon {
   id: string;
   kind: Exclude<NearbyFilter, 'all'>;
   name: string;
-  /** What it is, such as "bus stop". Empty when the name already says so. */
-  what: string;
+  /** "bus stop", or nothing when the name says so. Worded on demand, since a city centre lists hundreds. */
+  what: () => string;
 }
 
 export interface NearbyThing {
   thing: Thing;
-  /** "40 metres, 2 o'clock". Worded on demand, since a city centre lists hundreds. */
+  /** "40 metres, 2 o'clock". */
   where: () => string;
 }

@@ -10,6 +10,7 @@ export interface StreetSegment {
   ref: string;
   /** OpenStreetMap's `highway` value, or `sidewalk`, `crossing` or `driveway`. */
   kind: string;
+  /** `tunnel` also stands for a way indoors, which is as far from the street. */
   level: 'ground' | 'bridge' | 'tunnel';
   shape: 'line' | 'roundabout' | 'area';
   points: LatLon[];

@@ -76,13 +76,11 @@ test('the preview opens a saved Overpass reply', async ({page}) => {
     ],
   };
 
-  await app.panel
-    .getByLabel('Saved Overpass reply')
-    .setInputFiles({
-      name: 'town.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(JSON.stringify(reply)),
-    });
+  await app.panel.getByLabel('Saved Overpass reply').setInputFiles({
+    name: 'town.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify(reply)),
+  });
   await app.tap('I understand', 'Where Am I', 'Continue');
 
   await expect(app.spoken).toContainText('Near Via Lunga');

@@ -24,11 +24,9 @@ for (const [width, height] of SIZES) {
         );
 
         await tour(page, app, async name => {
-          await page
-            .locator('#phone')
-            .screenshot({
-              path: `test-results/${width}x${height}-${colorScheme}-${text}/${name}.png`,
-            });
+          await page.locator('#phone').screenshot({
+            path: `test-results/${width}x${height}-${colorScheme}-${text}/${name}.png`,
+          });
           expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
           if (await app.control('Map').isVisible()) {
             expect

@@ -169,7 +169,7 @@ export class AroundMe {
       !isComplete && gap,
       ...things
         .slice(0, SPOKEN_COUNT)
-        .map(({thing, where}) => clauses(thing.name, thing.what, where())),
+        .map(({thing, where}) => clauses(thing.name, thing.what(), where())),
       isComplete &&
         things.length === 0 &&
         t('around.nothing', {

@@ -33,7 +33,7 @@ export function favouritesNear(
       id,
       kind: 'favourite',
       name,
-      what: t('landmark.favourite'),
+      what: () => t('landmark.favourite'),
       lat,
       lon,
     }));
@@ -53,7 +53,8 @@ export function streetsNear(map: StreetMap, origin: LatLon): Thing[] {
       id: segment.id,
       kind: 'street',
       name: segment.name,
-      what: t(segment.shape === 'area' ? 'landmark.square' : 'landmark.street'),
+      what: () =>
+        t(segment.shape === 'area' ? 'landmark.square' : 'landmark.street'),
       lat: isInside ? origin.lat : foot.lat,
       lon: isInside ? origin.lon : foot.lon,
     }));
@@ -77,12 +78,12 @@ export function landmarksNear(map: StreetMap, origin: LatLon): Thing[] {
 
 function toPlace(landmark: Landmark): Thing {
   const {id, name, lat, lon} = landmark;
-  const what = typeWords(landmark);
+
   return {
     id,
     kind: landmark.kind === 'stop' ? 'stop' : 'shop',
-    name: name || capitalised(what),
-    what: name && what,
+    name: name || capitalised(typeWords(landmark)),
+    what: () => name && typeWords(landmark),
     lat,
     lon,
   };
@@ -101,14 +102,14 @@ function toCrossing(map: StreetMap, crossing: Landmark): Thing[] {
   const name =
     type === 'tracks' ? t('landmark.tracks') : crossed && labelOf(crossed);
   return name
-    ? [{id, kind: 'crossing', name, what: typeWords(crossing), lat, lon}]
+    ? [{id, kind: 'crossing', name, what: () => typeWords(crossing), lat, lon}]
     : [];
 }
 
 function isSameCrossing(a: Thing, b: Thing): boolean {
   return (
     a.name === b.name &&
-    a.what === b.what &&
-    metresBetween(a, b) <= SAME_CROSSING_M
+    metresBetween(a, b) <= SAME_CROSSING_M &&
+    a.what() === b.what()
   );
 }

@@ -87,7 +87,7 @@ export const around = {
     favourite: 'Favourites',
     stop: 'Stops',
     crossing: 'Crossings',
-    shop: 'Shops and services',
+    shop: 'Shops',
     street: 'Streets',
   },
 };

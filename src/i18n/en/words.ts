@@ -74,9 +74,13 @@ export const junction = {
   becomes: '{{from}} becomes {{to}}',
   becomesAndTurns: '{{from}} becomes {{to}}, which goes {{turn}}',
   lights: 'Traffic lights',
+  sharpLeft: 'sharp left',
   left: 'left',
+  aheadLeft: 'ahead to the left',
   ahead: 'ahead',
+  aheadRight: 'ahead to the right',
   right: 'right',
+  sharpRight: 'sharp right',
   back: 'back',
 };
 

@@ -5,7 +5,7 @@ import type {LatLon} from '@/models/Geo';
 import type {ReverseAddress, SearchResult} from '@/models/Lookup';
 import {metresBetween} from '@/utils/geo';
 
-import {parseReply} from '../http';
+import {parseReply} from '../parseReply';
 
 // A reverse lookup gives the nearest object, however far away that is.
 const NUMBER_REACH_M = 50;

@@ -1,7 +1,7 @@
 import type {StreetData} from '@/models/StreetData';
 import {ServiceError} from '@/ports/AddressService';
 
-import {parseReply} from '../http';
+import {parseReply} from '../parseReply';
 import type {Element} from './Element';
 import {readAddresses} from './readAddresses';
 import {readLandmarks} from './readLandmarks';

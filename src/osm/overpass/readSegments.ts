@@ -60,11 +60,22 @@ function kindOf({
   return service && DRIVEWAYS.includes(service) ? 'driveway' : highway;
 }
 
-function levelOf({tunnel, bridge}: Tags): StreetSegment['level'] {
-  if (tunnel && !NOT_UNDERGROUND.includes(tunnel)) {
-    return 'tunnel';
+function levelOf({
+  tunnel,
+  bridge,
+  indoor,
+  level,
+  highway,
+}: Tags): StreetSegment['level'] {
+  if (bridge && bridge !== 'no') {
+    return 'bridge';
   }
-  return bridge && bridge !== 'no' ? 'bridge' : 'ground';
+  const isOnAnotherFloor =
+    level && level !== '0' && (highway === 'footway' || highway === 'steps');
+  const isUnderground = tunnel && !NOT_UNDERGROUND.includes(tunnel);
+  return isUnderground || isOnAnotherFloor || indoor === 'yes'
+    ? 'tunnel'
+    : 'ground';
 }
 
 function shapeOf(

@@ -1,4 +1,4 @@
-import type {Favourite} from '@/models/Favourite';
+import type {FavouriteDraft} from '@/models/Favourite';
 
 const ESCAPES: Record<string, string> = {
   '&': '&amp;',
@@ -8,7 +8,7 @@ const ESCAPES: Record<string, string> = {
 // Under a millimetre. A fixed count also avoids "1e-7", which GPX does not allow.
 const DECIMALS = 9;
 
-export function writeGpx(favourites: Favourite[]): string {
+export function writeGpx(favourites: FavouriteDraft[]): string {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Hereabouts" xmlns="http://www.topografix.com/GPX/1/1" xmlns:hereabouts="urn:hereabouts:gpx:1">',
@@ -25,7 +25,7 @@ function waypointLines({
   address,
   alertDistanceM,
   alertEnabled,
-}: Favourite): string[] {
+}: FavouriteDraft): string[] {
   // GPX writes the 180th meridian as -180.
   const lonText = lon.toFixed(DECIMALS).replace(/^180/, '-180');
   return [

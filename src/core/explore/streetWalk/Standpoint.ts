@@ -111,7 +111,7 @@ export function standpointAfter(
     point: centreOf(junction.points),
     name: junction.name || describeJunction(graph.map, junction),
     ways: [
-      ...arms.map(arm => wayOf(arm.links[0], turnWord(cameBy, arm))),
+      ...arms.map(arm => wayOf(arm.links[0], turnWord(junction, cameBy, arm))),
       wayOf(back, t('junction.back')),
     ],
     chosen: straightest ? arms.indexOf(straightest) : 0,

@@ -13,10 +13,12 @@ import {sortBy} from '@/utils/list';
 
 import type {StreetMap} from '../map/StreetMap';
 import {labelOf} from '../map/wayKinds';
-import type {Link, RoadGraph, Stretch} from './RoadGraph';
+import {type Link, type RoadGraph, type Stretch, startOf} from './RoadGraph';
 
-// Forks this close along a street are one junction, as on a dual carriageway.
+// Forks this close along a street are one junction.
 const SAME_JUNCTION_M = 22;
+// So are forks this close that meet the same street, which is then a dual carriageway.
+const WIDEST_DUAL_CARRIAGEWAY_M = 35;
 // Stops a row of close lanes from chaining into one junction.
 const MAX_SPREAD_M = 45;
 // An arm's direction is judged this far out, past the flare at the corner.
@@ -109,14 +111,14 @@ function gather(
   for (const point of points) {
     for (const link of graph.linksAt(point)) {
       const isRing = link.segment.shape === 'roundabout';
-      const stretch = graph.follow(link, isRing ? Infinity : ARM_SAMPLE_M);
+      const stretch = graph.follow(
+        link,
+        isRing ? Infinity : WIDEST_DUAL_CARRIAGEWAY_M,
+      );
       const end = stretch.points[stretch.points.length - 1];
       const isKnown = points.some(other => isSamePoint(other, end));
-      const isShort =
-        stretch.lengthM <= SAME_JUNCTION_M &&
-        (stretch.end === 'fork' || stretch.end === 'nameChange');
       const isWithin =
-        isShort &&
+        isShortLink(graph, stretch) &&
         (isKnown ||
           [...seeds, ...ring].some(
             hub => metresBetween(hub, end) <= MAX_SPREAD_M,
@@ -132,6 +134,31 @@ function gather(
     }
   }
   return {points, exits, ring};
+}
+
+function isShortLink(
+  graph: RoadGraph,
+  {end, lengthM, points, back}: Stretch,
+): boolean {
+  if (
+    (end !== 'fork' && end !== 'nameChange') ||
+    lengthM > WIDEST_DUAL_CARRIAGEWAY_M
+  ) {
+    return false;
+  }
+  const [here, there] = [points[0], startOf(back)].map(point =>
+    streetsPassing(graph, point),
+  );
+  return (
+    lengthM <= SAME_JUNCTION_M ||
+    here.some(name => name !== back.segment.name && there.includes(name))
+  );
+}
+
+/** The named streets that both reach the point and leave it. */
+function streetsPassing(graph: RoadGraph, point: LatLon): string[] {
+  const names = graph.linksAt(point).map(link => link.segment.name);
+  return names.filter((name, index) => name && names.indexOf(name) !== index);
 }
 
 /** Around a ring, directions are taken from its centre, since the arms curve as they leave it. */

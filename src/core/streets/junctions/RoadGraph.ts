@@ -5,7 +5,7 @@ import {withoutTwins} from '@/utils/list';
 
 import {type StreetMatch, segmentsThrough} from '../map/matching';
 import type {StreetMap} from '../map/StreetMap';
-import {isStreet} from '../map/wayKinds';
+import {isRoad} from '../map/wayKinds';
 
 // Mappers sometimes give these the name of their street.
 const NEVER_ARMS = ['sidewalk', 'crossing', 'driveway'];
@@ -28,11 +28,15 @@ export interface Stretch {
   end: 'fork' | 'nameChange' | 'deadEnd' | 'loop' | 'open';
 }
 
+/** Any road, and any named path in the open air. */
 export function canBeArm(segment: StreetSegment): boolean {
+  const {name, shape, level, kind} = segment;
   return (
-    isStreet(segment) &&
-    segment.shape !== 'area' &&
-    !NEVER_ARMS.includes(segment.kind)
+    isRoad(segment) ||
+    (name !== '' &&
+      shape !== 'area' &&
+      level !== 'tunnel' &&
+      !NEVER_ARMS.includes(kind))
   );
 }
 

@@ -7,6 +7,7 @@ import type {StreetMap} from '../map/StreetMap';
 import {type Arm, type Junction, hasTrafficLights} from './Junction';
 
 const AHEAD_WITHIN_DEG = 30;
+const SHARP_BEYOND_DEG = 135;
 
 export interface Approach {
   cameBy: Arm;
@@ -37,7 +38,7 @@ export function describeJunction(
   const {cameBy} = approach;
   const onward = armsLeftToRight(junction, cameBy);
   if (junction.kind === 'nameChange') {
-    const turn = turnWord(cameBy, onward[0]);
+    const turn = turnWord(junction, cameBy, onward[0]);
     const names = {from: cameBy.label, to: onward[0].label, turn};
     return sentences(
       t(
@@ -52,7 +53,9 @@ export function describeJunction(
     .map(([street, ofStreet]) =>
       t('junction.goes', {
         street,
-        turns: listWords(unique(ofStreet.map(arm => turnWord(cameBy, arm)))),
+        turns: listWords(
+          unique(ofStreet.map(arm => turnWord(junction, cameBy, arm))),
+        ),
       }),
     )
     .join(', ');
@@ -78,13 +81,19 @@ export function turnDegrees(cameBy: Arm, arm: Arm): number {
   return wrapDegrees(arm.bearingDeg - cameBy.bearingDeg - 180);
 }
 
-export function turnWord(cameBy: Arm, arm: Arm): string {
-  if (arm === cameBy) {
-    return t('junction.back');
+export function turnWord(junction: Junction, cameBy: Arm, arm: Arm): string {
+  const ahead = armsLeftToRight(junction, cameBy).filter(
+    other => Math.abs(turnDegrees(cameBy, other)) <= AHEAD_WITHIN_DEG,
+  );
+  if (ahead.length === 2 && ahead.includes(arm)) {
+    return t(arm === ahead[0] ? 'junction.aheadLeft' : 'junction.aheadRight');
+  }
+  if (ahead.includes(arm)) {
+    return t('junction.ahead');
   }
   const degrees = turnDegrees(cameBy, arm);
-  if (Math.abs(degrees) <= AHEAD_WITHIN_DEG) {
-    return t('junction.ahead');
+  if (Math.abs(degrees) > SHARP_BEYOND_DEG) {
+    return t(degrees < 0 ? 'junction.sharpLeft' : 'junction.sharpRight');
   }
   return t(degrees < 0 ? 'junction.left' : 'junction.right');
 }

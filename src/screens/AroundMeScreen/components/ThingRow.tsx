@@ -25,7 +25,7 @@ export function ThingRow({
   return (
     <PlaceRow
       title={name}
-      details={[clauses(what, where())]}
+      details={[clauses(what(), where())]}
       onPress={explore}
       actions={[
         {label: t('common.explore'), icon: 'map', run: explore},

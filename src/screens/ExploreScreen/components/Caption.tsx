@@ -9,7 +9,7 @@ import {type Action, asCustomActions} from '@/components/Action';
 import {IconButton} from '@/components/IconButton';
 import {LabelText} from '@/components/Typography';
 import {GUTTER} from '@/constant/theme';
-import {useEm} from '@/hooks/useEm';
+import {useEm, useProminentSize} from '@/hooks/useEm';
 import {useLastMessage} from '@/hooks/useLastMessage';
 
 import type {IconAction} from '../useMapActions';
@@ -32,6 +32,7 @@ export function Caption({
 }): ReactElement {
   const {t} = useTranslation();
   const words = useLastMessage('explore') ?? t('explore.invitation');
+  const prominentSize = useProminentSize();
   const height =
     useEm() *
     HEIGHT_EMS[useAtomValue(isWalkingStreetAtom) ? 'walking' : 'exploring'];
@@ -50,7 +51,9 @@ export function Caption({
             accessibilityLabel={words}
             {...asCustomActions(actions)}>
             <LabelText
-              $size={words.length <= LARGE_UP_TO_CHARACTERS ? 'large' : 'body'}>
+              $size={
+                words.length <= LARGE_UP_TO_CHARACTERS ? prominentSize : 'body'
+              }>
               {words}
             </LabelText>
           </View>

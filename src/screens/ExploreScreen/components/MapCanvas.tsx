@@ -36,5 +36,7 @@ export function MapCanvas({actions}: {actions: Action[]}): ReactElement {
 const Canvas = styled.View`
   flex: 1;
   overflow: hidden;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({theme}) => theme.colour.border};
   background-color: ${({theme}) => theme.colour.surface};
 `;

@@ -16,7 +16,6 @@ export function MapControls({actions}: {actions: MapActions}): ReactElement {
   return (
     <ScrollView persistentScrollbar>
       <Controls>
-        <HelpText>{t('common.attribution')}</HelpText>
         <LocationCallout />
         <ButtonRow>
           {[actions.zoom, actions.pan].map(group => (
@@ -33,6 +32,7 @@ export function MapControls({actions}: {actions: MapActions}): ReactElement {
             <ActionButton key={place} {...action} />
           ))}
         </ButtonRow>
+        <HelpText>{t('common.attribution')}</HelpText>
       </Controls>
     </ScrollView>
   );
@@ -40,7 +40,6 @@ export function MapControls({actions}: {actions: MapActions}): ReactElement {
 
 const Controls = styled(Column)`
   gap: 8px;
-  padding-top: 4px;
 `;
 
 const Group = styled.View<{$count: number}>`

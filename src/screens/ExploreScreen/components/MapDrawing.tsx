@@ -11,6 +11,7 @@ import {useVisibleAtom} from '@/hooks/useVisibleAtom';
 import {distanceWords} from '@/i18n/phrases';
 import {hasCentre} from '@/utils/projection';
 
+import {Attribution} from './Attribution';
 import {Markers} from './Markers';
 import {NorthMark} from './NorthMark';
 import {OwnPosition} from './OwnPosition';
@@ -46,6 +47,7 @@ export const MapDrawing = memo(function Drawing(): ReactElement {
         <Turntable x={width - NORTH_MARK_INSET} y={NORTH_MARK_INSET}>
           <NorthMark />
         </Turntable>
+        <Attribution />
       </Svg>
       <Span>
         <LabelText $size="small">
