@@ -90,16 +90,18 @@ export class ExploreMap {
   }
 
   touch(touch: XY): void {
-    const {view} = this.camera;
-    this.base.speech.stopWaitingForFocus();
+    const {view, isHeld} = this.camera;
+    if (!isHeld) {
+      this.camera.hold(true);
+      this.base.speech.stopWaitingForFocus();
+    }
     if (hasCentre(view)) {
       const point = fromTouch(view, this.base.store.get(mapBearingAtom), touch);
       this.finger.moveTo(point);
       this.feelOwnPosition(point);
-    } else if (!this.camera.isHeld) {
+    } else if (!isHeld) {
       this.explainNoCentre();
     }
-    this.camera.hold(true);
   }
 
   lift(): void {

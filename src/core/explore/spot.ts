@@ -13,6 +13,8 @@ import {labelOf} from '../streets/map/wayKinds';
 
 const STREET_REACH_M = 15;
 const JUNCTION_REACH_M = 8;
+// Under twice the reach, so that no street fits between two steps.
+const SWEEP_STEP_M = 25;
 
 /** What a finger finds. */
 export interface Spot {
@@ -58,7 +60,7 @@ export function lastSpotBetween(
   from: LatLon,
   to: LatLon,
 ): Spot | null {
-  const steps = Math.ceil(metresBetween(from, to) / STREET_REACH_M);
+  const steps = Math.ceil(metresBetween(from, to) / SWEEP_STEP_M);
   for (let step = steps - 1; step > 0; step--) {
     const match = streetAt(
       graph.map,

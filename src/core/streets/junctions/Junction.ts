@@ -50,6 +50,12 @@ interface Exit {
 
 /** The junction that a fork or a change of name belongs to. */
 export function junctionAt(graph: RoadGraph, seed: LatLon): Junction {
+  const junction = graph.junctions.get(seed) ?? workOut(graph, seed);
+  graph.junctions.set(seed, junction);
+  return junction;
+}
+
+function workOut(graph: RoadGraph, seed: LatLon): Junction {
   const {points, exits, ring} = gather(graph, [seed]);
   const forks = points.filter(point => graph.linksAt(point).length > 2);
   const arms = armsOf(exits, ring);

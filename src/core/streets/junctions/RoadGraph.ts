@@ -6,6 +6,7 @@ import {withoutTwins} from '@/utils/list';
 import {type StreetMatch, segmentsThrough} from '../map/matching';
 import type {StreetMap} from '../map/StreetMap';
 import {isRoad} from '../map/wayKinds';
+import type {Junction} from './Junction';
 
 // Mappers sometimes give these the name of their street.
 const NEVER_ARMS = ['sidewalk', 'crossing', 'driveway'];
@@ -60,6 +61,7 @@ export function linksAlong({segment, edge}: StreetMatch): [Link, Link] {
 
 /** How streets connect, worked out only at the points that are asked about. */
 export class RoadGraph {
+  readonly junctions = new WeakMap<LatLon, Junction>();
   private readonly known = new WeakMap<LatLon, Link[]>();
 
   constructor(readonly map: StreetMap) {}

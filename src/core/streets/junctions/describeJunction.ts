@@ -25,8 +25,11 @@ export function describeJunction(
   approach?: Approach,
 ): string {
   if (!approach) {
+    const named = labelsOf(
+      junction.arms.filter(arm => arm.links[0].segment.name),
+    );
     const streets = listWords(
-      unique(junction.arms.map(arm => arm.label)).sort(),
+      named.length > 1 ? named : labelsOf(junction.arms),
     );
     return junction.kind === 'roundabout'
       ? t('junction.withArms', {
@@ -96,6 +99,10 @@ export function turnWord(junction: Junction, cameBy: Arm, arm: Arm): string {
     return t(degrees < 0 ? 'junction.sharpLeft' : 'junction.sharpRight');
   }
   return t(degrees < 0 ? 'junction.left' : 'junction.right');
+}
+
+function labelsOf(arms: Arm[]): string[] {
+  return unique(arms.map(arm => arm.label)).sort();
 }
 
 function headingWords(

@@ -1,6 +1,6 @@
 import type {LatLon} from '@/models/Geo';
 import {boxAround, containsPoint} from '@/utils/box';
-import {metresBetween} from '@/utils/geo';
+import {isSamePoint, metresBetween} from '@/utils/geo';
 import {minBy} from '@/utils/list';
 
 import {type Junction, junctionAt} from './Junction';
@@ -13,14 +13,21 @@ export function junctionNear(
   reachM: number,
 ): Junction | undefined {
   const box = boxAround(point, reachM);
-  const corners = graph.map
+  const inBox = graph.map
     .segmentsIn(box)
     .filter(canBeArm)
     .flatMap(segment =>
       segment.points.filter(other => containsPoint(box, other)),
+    );
+  // Only a point that two ways share can be a corner, and that test is the cheap one.
+  const corners = inBox
+    .filter(
+      (other, index) =>
+        inBox.findIndex(twin => isSamePoint(twin, other)) < index,
     )
     .filter(
-      other => metresBetween(point, other) <= reachM && isCorner(graph, other),
+      shared =>
+        metresBetween(point, shared) <= reachM && isCorner(graph, shared),
     );
   const nearest = minBy(corners, corner => metresBetween(point, corner));
   const junction = nearest && junctionAt(graph, nearest);

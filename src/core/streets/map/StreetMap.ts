@@ -1,9 +1,9 @@
 import type {Box, LatLon} from '@/models/Geo';
 import type {Address, Landmark, StreetSegment} from '@/models/StreetData';
-import {containsBox, containsPoint} from '@/utils/box';
+import {containsBox, containsPoint, overlaps} from '@/utils/box';
 
 import {cellsIn} from './grid';
-import type {StreetSheet} from './StreetSheet';
+import type {BoxedLine, StreetSheet} from './StreetSheet';
 
 /** The sheets in memory, read as one map. It never changes: new streets make a new map. */
 export class StreetMap {
@@ -25,27 +25,46 @@ export class StreetMap {
   }
 
   segmentsIn(box: Box): StreetSegment[] {
-    return onceEach(this.sheets.map(sheet => sheet.segmentsIn(box)));
+    return onceEach(this.sheetsFor(box).map(sheet => sheet.segmentsIn(box)));
   }
 
   landmarksIn(box: Box): Landmark[] {
-    return onceEach(this.sheets.map(sheet => sheet.landmarksIn(box)));
+    return onceEach(this.sheetsFor(box).map(sheet => sheet.landmarksIn(box)));
+  }
+
+  /** The shape of one street. Much quicker than picking it out of `segmentsIn`. */
+  linesIn(box: Box, street: string): BoxedLine[] {
+    return this.sheetsFor(box).flatMap(
+      sheet =>
+        sheet.linesByStreet
+          .get(street)
+          ?.filter(line => overlaps(line.box, box)) ?? [],
+    );
   }
 
   addressesIn(box: Box, street: string): Address[] {
-    return this.sheets.flatMap(
+    return this.sheetsFor(box).flatMap(
       sheet =>
         sheet.addressesByStreet
           .get(street)
           ?.filter(address => containsPoint(box, address)) ?? [],
     );
   }
+
+  /** A sheet that holds the whole box is enough, and saves merging. */
+  private sheetsFor(box: Box): StreetSheet[] {
+    const whole = this.sheets.find(sheet => containsBox(sheet.box, box));
+    return whole
+      ? [whole]
+      : this.sheets.filter(sheet => overlaps(sheet.box, box));
+  }
 }
 
 function onceEach<T extends {id: string}>(lists: T[][]): T[] {
-  if (lists.length === 1) {
-    return lists[0];
+  const filled = lists.filter(list => list.length > 0);
+  if (filled.length <= 1) {
+    return filled[0] ?? [];
   }
   const seen = new Set<string>();
-  return lists.flat().filter(({id}) => !seen.has(id) && seen.add(id));
+  return filled.flat().filter(({id}) => !seen.has(id) && seen.add(id));
 }

@@ -1,12 +1,13 @@
-import type {Box, LatLon, XY} from '@/models/Geo';
+import type {LatLon, XY} from '@/models/Geo';
 import type {Address} from '@/models/StreetData';
-import {boxAround, boxOf, widened} from '@/utils/box';
+import {boxAround, boxOf, overlaps, widened} from '@/utils/box';
 import {METRES_PER_DEGREE, metresPerDegreeEast, offsetFrom} from '@/utils/geo';
 import {type LinePosition, nearestOnLine} from '@/utils/line';
 import {minBy, sortBy} from '@/utils/list';
 
 import type {StreetMatch} from './matching';
 import type {StreetMap} from './StreetMap';
+import type {BoxedLine} from './StreetSheet';
 
 const NUMBER_REACH_M = 50;
 const MAX_SETBACK_M = 70;
@@ -80,10 +81,10 @@ export function addressesBeside(
   stretch: LatLon[],
 ): Address[] {
   const box = widened(boxOf(stretch), MAX_SETBACK_M);
-  const lines = linesOf(map, street, box);
+  const lines = map.linesIn(box, street);
   return map.addressesIn(box, street).filter(address => {
     const {distanceM, isPastEnd} = nearestOnLine(stretch, address);
-    const setbackM = frontageOf(address, lines)?.distanceM ?? 0;
+    const setbackM = frontageOf(address, lines, distanceM)?.distanceM ?? 0;
     return (
       !isPastEnd &&
       distanceM <= Math.min(MAX_SETBACK_M, setbackM + CARRIAGEWAY_GAP_M)
@@ -136,13 +137,15 @@ function frontagesWithin(
   if (guesses.length === 0) {
     return [];
   }
-  const lines = linesOf(
-    map,
-    match.segment.name,
+  const lines = map.linesIn(
     boxAround(match.foot, reachM + MAX_SETBACK_M),
+    match.segment.name,
   );
   return guesses
-    .flatMap(({address}) => frontageOf(address, lines) ?? [])
+    .flatMap(
+      ({address, alongM, acrossM}) =>
+        frontageOf(address, lines, Math.hypot(alongM, acrossM)) ?? [],
+    )
     .filter(
       ({foot, distanceM}) =>
         distanceM <= MAX_SETBACK_M &&
@@ -150,16 +153,17 @@ function frontagesWithin(
     );
 }
 
-function linesOf(map: StreetMap, street: string, box: Box): LatLon[][] {
-  return map
-    .segmentsIn(box)
-    .filter(segment => segment.name === street)
-    .map(segment => segment.points);
-}
-
-function frontageOf(address: Address, lines: LatLon[][]): Frontage | undefined {
+/** `withinM` is the distance to any point of the street, which rules out most of its lines. */
+function frontageOf(
+  address: Address,
+  lines: BoxedLine[],
+  withinM: number,
+): Frontage | undefined {
+  const reach = boxAround(address, withinM + 1);
   const nearest = minBy(
-    lines.map(line => nearestOnLine(line, address)),
+    lines
+      .filter(line => overlaps(line.box, reach))
+      .map(line => nearestOnLine(line.points, address)),
     position => position.distanceM,
   );
   return nearest && {...nearest, address};
