@@ -41,7 +41,6 @@ interface Viewpoint {
 }
 
 export class AroundMe {
-  private viewpoint: Viewpoint | null = null;
   /** Changes with each question, so that a late answer to an old one is dropped. */
   private question = {};
 
@@ -52,10 +51,11 @@ export class AroundMe {
   ) {}
 
   /** Looks around a spot on the map, or around the user. */
-  async ask(spot?: LatLon): Promise<void> {
+  async ask(spot?: LatLon, filter: NearbyFilter = 'all'): Promise<void> {
     const {speech, store} = this.base;
     const question = {};
     this.question = question;
+    store.set(aroundAtom, {filter, things: []});
     if (!spot && !(await this.whereabouts.gate.ensure('aroundMe'))) {
       return;
     }
@@ -67,27 +67,19 @@ export class AroundMe {
       this.survey(spot),
     );
     if (this.question === question) {
-      this.viewpoint = viewpoint;
-      this.show(store.get(aroundAtom).filter);
+      const things = viewpoint ? this.thingsAround(viewpoint, filter) : [];
+      store.set(aroundAtom, {filter, things});
+      speech.answer(
+        'aroundMe',
+        viewpoint ? this.summary(viewpoint, things) : t('location.noFix'),
+      );
+      this.streets.release(this);
     }
-  }
-
-  show(filter: NearbyFilter): void {
-    const {speech, store} = this.base;
-    const {viewpoint} = this;
-    const things = viewpoint ? this.thingsAround(viewpoint, filter) : [];
-    store.set(aroundAtom, {filter, things});
-    speech.answer(
-      'aroundMe',
-      viewpoint
-        ? this.summary(viewpoint, things)
-        : t(`location.${this.whereabouts.gate.problem ?? 'noFix'}`),
-    );
   }
 
   close(): void {
     this.question = {};
-    this.viewpoint = null;
+
     this.streets.release(this);
     this.base.store.set(aroundAtom, {filter: 'all', things: []});
   }

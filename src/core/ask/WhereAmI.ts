@@ -3,6 +3,7 @@ import {lastFixAtom} from '@/atoms/position';
 import {t} from '@/i18n';
 import {accuracyWords, ageWords, compassWord, sentences} from '@/i18n/phrases';
 import type {Fix, Heading} from '@/models/Fix';
+import type {Units} from '@/models/Settings';
 import {containsPoint} from '@/utils/box';
 
 import type {Base} from '../Base';
@@ -55,13 +56,13 @@ export class WhereAmI {
       this.whereabouts.bearings.headingAt(fix),
     ]);
     const {units} = settings.current;
+    const isCutOff = this.isCutOff(fix);
     return sentences(
-      this.isCutOff(fix)
-        ? this.offlineWords(place)
-        : placeSentences(place, fix, units),
+      isCutOff ? t('place.offline') : placeSentences(place, fix, units),
       headingWords(heading),
       accuracyWords(fix.accuracyM, units),
       !isAccurate(fix) && t('location.uncertain'),
+      isCutOff && lastLoadedWords(place, units),
     );
   }
 
@@ -73,14 +74,13 @@ export class WhereAmI {
     }
     const place = await this.places.find(fix);
     const age = ageWords(clock.now() - fix.takenAt);
-    const where = this.isCutOff(fix)
-      ? this.offlineWords(place)
-      : placeWords(place, settings.current.units);
-    return this.isCutOff(fix) || place.kind === 'unknown'
+    const where = placeWords(place, settings.current.units);
+    return place.kind === 'unknown'
       ? sentences(t('location.uncertain'), t('whereAmI.lastFix', {age}), where)
       : sentences(
           t('location.uncertain'),
           t('whereAmI.lastKnown', {age, place: where}),
+          this.isCutOff(fix) && t('place.offline'),
         );
   }
 
@@ -91,17 +91,13 @@ export class WhereAmI {
       !this.areas.files().some(({box}) => containsPoint(box, fix))
     );
   }
+}
 
-  private offlineWords(place: Place): string {
-    const isKnown = place.kind !== 'unknown' && place.kind !== 'nowhere';
-    return sentences(
-      t('place.offline'),
-      isKnown &&
-        t('whereAmI.lastLoaded', {
-          place: placeWords(place, this.base.settings.current.units),
-        }),
-    );
-  }
+function lastLoadedWords(place: Place, units: Units): string | null {
+  const isKnown = place.kind !== 'unknown' && place.kind !== 'nowhere';
+  return isKnown
+    ? t('whereAmI.lastLoaded', {place: placeWords(place, units)})
+    : null;
 }
 
 function headingWords(heading: Heading | null): string {

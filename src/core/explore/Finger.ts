@@ -33,7 +33,12 @@ export class Finger {
       this.tellLookedUp(address),
     );
     streets.onChange(() => {
-      if (this.lastPoint && this.told === 'noMap') {
+      if (
+        this.lastPoint &&
+        this.told === 'noMap' &&
+        streets.map.covers(this.lastPoint)
+      ) {
+        loader.takeAsReady();
         this.moveTo(this.lastPoint);
       }
     });

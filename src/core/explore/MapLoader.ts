@@ -39,9 +39,14 @@ export class MapLoader {
     this.told = null;
   }
 
+  /** The finger is about to name a street, which says more than "Map ready". */
+  takeAsReady(): void {
+    this.told = 'ready';
+  }
+
   /** A view that the user asked for. An outage there is said again. */
   show(view: CentredView): void {
-    if (!this.streets.map.covers(view.centre)) {
+    if (this.told === 'outage' && !this.streets.map.covers(view.centre)) {
       this.startAfresh();
     }
     this.view = view;

@@ -19,6 +19,12 @@ const FORMAT = 'format=jsonv2&addressdetails=1';
 const LOCAL_NAMES = '*';
 const APP_LANGUAGE = 'en';
 
+export function gapMsFor(server: string): number {
+  return server.toLowerCase().startsWith(PUBLIC_SERVERS.nominatimUrl)
+    ? PUBLIC_GAP_MS
+    : OWN_SERVER_GAP_MS;
+}
+
 export class Nominatim {
   private readonly turnstile: Turnstile;
   private readonly http: AxiosInstance;
@@ -46,19 +52,13 @@ export class Nominatim {
     language: string,
     call: ServiceCall,
   ): Promise<string> {
-    const isPublic = call.server
-      .toLowerCase()
-      .startsWith(PUBLIC_SERVERS.nominatimUrl);
-    return this.turnstile.send(
-      call,
-      isPublic ? PUBLIC_GAP_MS : OWN_SERVER_GAP_MS,
-      () =>
-        this.http.get(path, {
-          baseURL: call.server,
-          signal: call.signal,
-          timeout: ANSWER_LIMIT_MS,
-          headers: {'Accept-Language': language},
-        }),
+    return this.turnstile.send(call, gapMsFor(call.server), () =>
+      this.http.get(path, {
+        baseURL: call.server,
+        signal: call.signal,
+        timeout: ANSWER_LIMIT_MS,
+        headers: {'Accept-Language': language},
+      }),
     );
   }
 }

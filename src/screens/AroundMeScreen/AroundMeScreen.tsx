@@ -45,14 +45,14 @@ export function AroundMeScreen(): ReactElement {
         values={NEARBY_FILTERS}
         labelOf={value => t(`around.filter.${value}`)}
         chosen={filter}
-        onChoose={value => aroundMe.show(value)}
+        onChoose={value => aroundMe.ask(spot, value)}
       />
       <StatusLine feature="aroundMe" placeholder={t('around.looking')} />
       {!spot && <LocationCallout />}
       <ActionButton
         icon="around"
         label={t('around.again')}
-        run={() => aroundMe.ask(spot)}
+        run={() => aroundMe.ask(spot, filter)}
       />
       <HelpText>{t('common.attribution')}</HelpText>
     </ListPage>

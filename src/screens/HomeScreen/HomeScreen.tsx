@@ -5,11 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {reportTargetAtom} from '@/atoms/guidance';
+import type {Action} from '@/components/Action';
 import {Stack} from '@/components/Layout';
 import {ListRow} from '@/components/ListRow';
 import {LocationCallout} from '@/components/LocationCallout';
 import {Page} from '@/components/Page';
 import {useCore} from '@/hooks/useWiring';
+import type {Feature} from '@/models/Feature';
 
 import {HomeCard} from './components/HomeCard';
 import {MonitorCard} from './components/MonitorCard';
@@ -20,6 +22,10 @@ export function HomeScreen(): ReactElement {
   const {speech, whereAmI, aroundMe} = useCore();
   const {navigate} = useNavigation();
   const destination = useAtomValue(reportTargetAtom);
+  const repeatOf = (feature: Feature): Action => ({
+    label: t('common.repeat'),
+    run: () => speech.repeat(feature),
+  });
 
   return (
     <Page>
@@ -30,7 +36,10 @@ export function HomeScreen(): ReactElement {
           title={t('explore.title')}
           help={t('home.exploreHelp')}
           onPress={() => navigate('Explore')}
-          actions={[{label: t('search.title'), run: () => navigate('Find')}]}
+          actions={[
+            {label: t('search.title'), run: () => navigate('Find')},
+            repeatOf('explore'),
+          ]}
         />
         <HomeCard
           icon="locate"
@@ -39,7 +48,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigate('WhereAmI')}
           actions={[
             {label: t('home.speakLocation'), run: () => whereAmI.ask()},
-            {label: t('common.repeat'), run: () => speech.repeat('whereAmI')},
+            repeatOf('whereAmI'),
           ]}
         />
         <MonitorCard />
@@ -65,9 +74,7 @@ export function HomeScreen(): ReactElement {
               : t('home.reportHelp')
           }
           onPress={() => navigate('Report')}
-          actions={[
-            {label: t('common.repeat'), run: () => speech.repeat('report')},
-          ]}
+          actions={[repeatOf('report')]}
         />
       </Stack>
       <View>
@@ -82,7 +89,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigate('AroundMe')}
           actions={[
             {label: t('home.speakAround'), run: () => aroundMe.ask()},
-            {label: t('common.repeat'), run: () => speech.repeat('aroundMe')},
+            repeatOf('aroundMe'),
           ]}
         />
         <ListRow
