@@ -116,3 +116,23 @@ it('gives the outage, not "Nothing found", where no map has loaded', async () =>
 
   expect(app.lastHeard()).toBe('No connection; address unavailable.');
 });
+
+it('speaks from where the user is by the time a slow map arrives', async () => {
+  const app = new Driver({
+    town: withStop(),
+    prepare: phone => phone.service.delayAll(15_000),
+  });
+  await app.stand([0, 50]);
+  app.core.aroundMe.ask();
+
+  await app.travel([
+    [0, 50],
+    [0, 72],
+  ]);
+
+  expect(app.heard()).toEqual([
+    'Looking around',
+    'Address service not responding.',
+    "Town Hall, bus stop, 35 metres, 3 o'clock.",
+  ]);
+});

@@ -30,8 +30,14 @@ import {
 } from './thingsNear';
 
 const SPOKEN_COUNT = 5;
+const WALKS_ON_M = 20;
 // Any nearer, and a direction means nothing.
 const HERE_M = 3;
+
+interface Question {
+  spot?: LatLon;
+  filter: NearbyFilter;
+}
 
 interface Viewpoint {
   origin: LatLon;
@@ -42,7 +48,7 @@ interface Viewpoint {
 
 export class AroundMe {
   /** Changes with each question, so that a late answer to an old one is dropped. */
-  private question = {};
+  private question: Question | null = null;
 
   constructor(
     private readonly base: Base,
@@ -52,55 +58,67 @@ export class AroundMe {
 
   /** Looks around a spot on the map, or around the user. */
   async ask(spot?: LatLon, filter: NearbyFilter = 'all'): Promise<void> {
-    const {speech, store} = this.base;
-    const question = {};
+    const question = {spot, filter};
     this.question = question;
-    store.set(aroundAtom, {filter, things: []});
-    if (!spot && !(await this.whereabouts.gate.ensure('aroundMe'))) {
-      return;
-    }
-    speech.show('aroundMe', t('around.looking'));
-    const viewpoint = await explainingWait(
-      this.base,
-      'aroundMe',
-      t('around.looking'),
-      this.survey(spot),
-    );
-    if (this.question === question) {
-      const things = viewpoint ? this.thingsAround(viewpoint, filter) : [];
-      store.set(aroundAtom, {filter, things});
-      speech.answer(
+    this.base.store.set(aroundAtom, {filter, things: []});
+    if (spot || (await this.whereabouts.gate.ensure('aroundMe'))) {
+      this.base.speech.show('aroundMe', t('around.looking'));
+      await explainingWait(
+        this.base,
         'aroundMe',
-        viewpoint ? this.summary(viewpoint, things) : t('location.noFix'),
+        t('around.looking'),
+        this.answer(question),
       );
-      this.streets.release(this);
     }
   }
 
   close(): void {
-    this.question = {};
-
-    this.streets.release(this);
-    this.base.store.set(aroundAtom, {filter: 'all', things: []});
+    this.question = null;
+    this.base.speech.withdraw(({feature}) => feature === 'aroundMe');
   }
 
-  private async survey(spot?: LatLon): Promise<Viewpoint | null> {
+  private async answer(question: Question): Promise<void> {
+    const {position} = this.whereabouts;
+    const {spot, filter} = question;
+    const origin = spot ?? (await position.waitForFix());
+    // GPS stays on while the streets load, because the user walks on meanwhile.
+    const stopFollowing = spot ? null : position.follow();
+    if (origin) {
+      await this.loadAround(origin, question);
+    }
     const viewpoint = spot
       ? {origin: spot, facingDeg: null, isUncertain: false}
       : await this.ownViewpoint();
-    if (viewpoint) {
-      await within(
-        this.base.clock,
-        ANSWER_LIMIT_MS,
-        this.streets.load(this, boxAround(viewpoint.origin, AROUND_M)),
+    stopFollowing?.();
+    if (this.question === question) {
+      const things = viewpoint ? this.thingsAround(viewpoint, filter) : [];
+      this.base.store.set(aroundAtom, {filter, things});
+      this.base.speech.answer(
+        'aroundMe',
+        viewpoint ? this.summary(viewpoint, things) : t('location.noFix'),
       );
     }
-    return viewpoint;
+  }
+
+  /** Waits up to 8 s. Streets that come later than that answer the question again. */
+  private async loadAround(origin: LatLon, question: Question): Promise<void> {
+    const loading = this.streets.load(
+      question,
+      boxAround(origin, AROUND_M + WALKS_ON_M),
+    );
+    const isLate =
+      (await within(this.base.clock, ANSWER_LIMIT_MS, loading)) === undefined;
+    this.streets.release(question);
+    loading.then(isLoaded => {
+      if (isLate && isLoaded && this.question === question) {
+        this.answer(question);
+      }
+    });
   }
 
   private async ownViewpoint(): Promise<Viewpoint | null> {
     const {position, bearings} = this.whereabouts;
-    const fix = await position.waitForFix();
+    const fix = position.currentFix;
     const heading = fix && (await bearings.headingAt(fix));
     return (
       fix && {

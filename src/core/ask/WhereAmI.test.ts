@@ -171,3 +171,31 @@ it('turns GPS off again once it has answered', async () => {
 
   expect(app.phone.gps.watches.size).toBe(0);
 });
+
+it("does not answer from the last question's fix when there is a newer one", async () => {
+  const app = await standingAt([3, -40]);
+  await app.askWhereAmI();
+
+  await app.stand([60, 3]);
+
+  expect(await app.askWhereAmI()).toMatch(/^Near Birch Lane/);
+});
+
+it("does not give Monitor's old street while poor fixes have carried the user elsewhere", async () => {
+  const app = await standingAt([3, -60]);
+  await app.switchMonitor(true);
+
+  await app.stand([300, 3], {accuracyM: 65});
+
+  expect(await app.askWhereAmI()).toMatch(/^Near Birch Lane/);
+});
+
+it('does not say "No street" at the edge of an offline area', async () => {
+  const app = await standingAt([0, 740], {}, new TownPlan());
+  await app.core.areas.add(app.save('Home', [0, 0]), 500);
+  app.phone.online.set(false);
+
+  expect(await app.askWhereAmI()).toMatch(
+    /^No connection; address unavailable/,
+  );
+});

@@ -52,7 +52,11 @@ export class WhereAmI {
   private async describe(fix: Fix): Promise<string> {
     const {store, settings} = this.base;
     const [place, heading] = await Promise.all([
-      this.places.find(fix, store.get(followedStreetAtom)),
+      // Monitor ignores poor fixes, so its street may by now be far behind.
+      this.places.find(
+        fix,
+        isAccurate(fix) ? store.get(followedStreetAtom) : undefined,
+      ),
       this.whereabouts.bearings.headingAt(fix),
     ]);
     const {units} = settings.current;

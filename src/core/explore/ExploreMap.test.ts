@@ -182,3 +182,16 @@ describe('the sensors', () => {
     expect(app.phone.gps.starts).toBe(1);
   });
 });
+
+it('calls the centre uncertain when it is the user on a poor fix', async () => {
+  const app = new Driver();
+  await app.stand([0, 100], {accuracyM: 900});
+
+  await app.openMap(null);
+  await app.core.explore.sayCentre();
+
+  expect(app.heardLike(/Position uncertain/)).toEqual([
+    'Position uncertain. Accuracy 900 metres.',
+    expect.stringMatching(/^Near Alder Road/),
+  ]);
+});

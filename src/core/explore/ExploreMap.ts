@@ -1,6 +1,6 @@
 import {mapBearingAtom} from '@/atoms/map';
 import {t} from '@/i18n';
-import {compassWord, distanceWords} from '@/i18n/phrases';
+import {compassWord, distanceWords, sentences} from '@/i18n/phrases';
 import type {LatLon, XY} from '@/models/Geo';
 import {
   type CanvasSize,
@@ -13,6 +13,7 @@ import {fromTouch, hasCentre, pointsPerMetre} from '@/utils/projection';
 import {clamp} from '@/utils/units';
 
 import type {Base} from '../Base';
+import {isAccurate} from '../position/fixQuality';
 import type {Whereabouts} from '../position/Whereabouts';
 import {explainingWait} from '../speech/explainingWait';
 import type {Geocoder} from '../streets/lookup/Geocoder';
@@ -142,9 +143,9 @@ export class ExploreMap {
   async returnToPosition(): Promise<void> {
     const fix = await this.sensors.start();
     if (fix) {
-      this.say(t('explore.returned'));
       this.streetWalk.reset();
       this.camera.followsWalker = true;
+      this.sayOfCentre(t('explore.returned'));
       this.camera.change({
         centre: {lat: fix.lat, lon: fix.lon},
         isRemote: false,
@@ -175,17 +176,17 @@ export class ExploreMap {
       const isStillThere =
         this.camera.followsWalker || this.camera.view.centre === centre;
       if (isStillThere && this.camera.isOnScreen) {
-        this.say(
+        this.sayOfCentre(
           placeSentences(place, centre, this.base.settings.current.units),
         );
       }
     }
   }
 
-  async startStreetWalk(): Promise<void> {
+  startStreetWalk(): void {
     const centre = this.requireCentre();
     if (centre) {
-      await this.streetWalk.start(centre);
+      this.streetWalk.start(centre);
     }
   }
 
@@ -212,6 +213,12 @@ export class ExploreMap {
       this.base.haptics.play('ownPosition');
     }
     this.isOnOwnPosition = isOnIt;
+  }
+
+  private sayOfCentre(words: string): void {
+    const fix = this.whereabouts.position.currentFix;
+    const isUncertain = this.camera.followsWalker && !(fix && isAccurate(fix));
+    this.say(isUncertain ? sentences(words, t('location.uncertain')) : words);
   }
 
   private distance(metres: number): string {

@@ -1,4 +1,5 @@
 import {touchedSegmentAtom} from '@/atoms/map';
+import {lastMessageByFeatureAtom} from '@/atoms/speech';
 import {t} from '@/i18n';
 import {clauses} from '@/i18n/phrases';
 import type {LatLon} from '@/models/Geo';
@@ -129,12 +130,12 @@ export class Finger {
   private tellLookedUp(address: ReverseAddress): void {
     if (this.told === 'noMap') {
       const {street, houseNumber, text} = address;
-      this.base.speech.answer(
-        'explore',
-        street
-          ? clauses(street, houseNumber)
-          : t('place.near', {address: text}),
-      );
+      const words = street
+        ? clauses(street, houseNumber)
+        : t('place.near', {address: text});
+      if (words !== this.base.store.get(lastMessageByFeatureAtom).explore) {
+        this.base.speech.answer('explore', words);
+      }
     } else if (this.told && this.told !== 'noStreet') {
       this.tell({...this.told, number: numberOn(this.told.label, address)});
     }

@@ -1,9 +1,11 @@
 import {locationProblemAtom} from '@/atoms/position';
 import {t} from '@/i18n';
+import {accuracyWords, sentences} from '@/i18n/phrases';
 import type {Fix} from '@/models/Fix';
 import type {Stop} from '@/ports/Stop';
 
 import type {Base} from '../Base';
+import {isAccurate} from '../position/fixQuality';
 import type {Whereabouts} from '../position/Whereabouts';
 import {explainingWait} from '../speech/explainingWait';
 import type {MapCamera} from './MapCamera';
@@ -49,6 +51,7 @@ export class MapSensors {
       this.tell(t('location.noFix'));
     } else if (this.isWanted) {
       this.camera.walkerIsAt(fix);
+      this.checkAccuracy(fix);
       this.checkCompass();
     }
     return this.isWanted ? fix : null;
@@ -58,6 +61,19 @@ export class MapSensors {
     this.isWanted = false;
     this.stops.forEach(stop => stop());
     this.stops = [];
+  }
+
+  private checkAccuracy(fix: Fix): void {
+    const {speech, settings} = this.base;
+    if (this.camera.followsWalker && !isAccurate(fix)) {
+      speech.news(
+        'explore',
+        sentences(
+          t('location.uncertain'),
+          accuracyWords(fix.accuracyM, settings.current.units),
+        ),
+      );
+    }
   }
 
   /** Someone who believes that the map has turned would read every direction wrongly. */

@@ -225,3 +225,44 @@ describe('the next launch', () => {
     expect((await app.relaunch()).heard()).toEqual([]);
   });
 });
+
+it('does not say "Monitor on" again after "Monitor off" has cut it off', async () => {
+  const app = new Driver({prepare: phone => (phone.ear.speakingMs = 3000)});
+
+  await app.switchMonitor(true);
+  await app.switchMonitor(false);
+  await app.wait(20);
+
+  expect(app.lastHeard()).toBe('Monitor off');
+});
+
+it('keeps speaking when the screen locks while the task is still starting', async () => {
+  const app = await monitoring(undefined, phone => (phone.task.delayMs = 500));
+
+  await app.do(() => app.phone.inFront.set(false), 1);
+  await app.stand(HERE);
+
+  expect(app.heard()).toEqual(['On Alder Road']);
+});
+
+it('tells someone who switches Monitor on that Report has already lost the signal', async () => {
+  const app = new Driver();
+  await app.do(() => app.core.report.start(app.save('Office', [0, 900])), 60);
+
+  await app.switchMonitor(true);
+
+  expect(app.heard('monitor').at(-1)).toBe('GPS signal lost');
+});
+
+it.each([-60_000, 60_000])(
+  "follows the walker when the phone's clock is out by %d ms",
+  async skewMs => {
+    const app = await monitoring();
+
+    for (let second = 0; second < 40; second++) {
+      await app.stand(HERE, {takenAt: app.clock.now() + skewMs});
+    }
+
+    expect(app.heard()).toEqual(['On Alder Road']);
+  },
+);

@@ -1,4 +1,3 @@
-import {lastStopPassedAtom} from '@/atoms/guidance';
 import {t} from '@/i18n';
 import {sentences} from '@/i18n/phrases';
 import type {Fix} from '@/models/Fix';
@@ -59,6 +58,9 @@ export class Outing {
     if (fix) {
       this.receive(fix);
     }
+    if (this.signal.isLost) {
+      this.base.speech.news(guide.name, t('guidance.signalLost'));
+    }
 
     const isAllowed = await gate.ensureBackground();
     if (isAllowed) {
@@ -75,7 +77,7 @@ export class Outing {
 
   /** GPS and the task outlive the farewell, because a locked phone falls silent when they end. */
   async leave(guides: Guide[], farewell: string): Promise<void> {
-    const {speech, store} = this.base;
+    const {speech} = this.base;
     this.setGuides(this.guides.filter(guide => !guides.includes(guide)));
     for (const guide of guides) {
       guide.reset();
@@ -87,7 +89,6 @@ export class Outing {
     if (this.guides.length === 0) {
       this.signal.stop();
       this.alerts.reset();
-      store.set(lastStopPassedAtom, null);
     }
     await speech.say({
       feature: guides[0].name,
@@ -138,8 +139,11 @@ export class Outing {
     }
   }
 
-  private goToBackground(): void {
-    if (!this.pocket.isRunning) {
+  private async goToBackground(): Promise<void> {
+    // The task may be half way through starting.
+    await this.pocket.runFor(this.names);
+    this.whereabouts.position.switchWatch();
+    if (!this.pocket.isRunning && !this.base.inFront.get()) {
       this.signal.stop();
       this.markGap();
       this.tell(t('guidance.paused', {guides: guideWords(this.names)}));

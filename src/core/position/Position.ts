@@ -9,6 +9,9 @@ import {waitUntil} from '../waitUntil';
 import {isCurrent} from './fixQuality';
 
 const FIX_WAIT_MS = 8 * SECOND_MS;
+// A fix left over from the last question is still current, but the user may have moved since.
+const NEWER_FIX_WAIT_MS = {stillThere: 400, movedOn: 3 * SECOND_MS};
+const LIVE_WITHIN_MS = 400;
 const RESTART_AFTER_FAULT_MS = 5 * SECOND_MS;
 const RESTART_AFTER_SILENCE_MS = 30 * SECOND_MS;
 
@@ -24,6 +27,7 @@ export class Position {
   private readonly followers = new Set<Follower>();
   private readonly restart: Alarm;
   private stopWatch: Stop | null = null;
+  private lastReport: {fix: Fix; receivedAt: number} | null = null;
 
   constructor(private readonly base: Base) {
     this.restart = new Alarm(base.clock);
@@ -45,7 +49,24 @@ export class Position {
   }
 
   async waitForFix(): Promise<Fix | null> {
+    const leftOver = this.stopWatch ? null : this.currentFix;
     const stop = this.follow();
+    if (leftOver) {
+      const movedSinceM =
+        ((leftOver.speedMps ?? 0) *
+          (this.base.clock.now() - leftOver.takenAt)) /
+        SECOND_MS;
+      const waitMs =
+        NEWER_FIX_WAIT_MS[
+          movedSinceM > leftOver.accuracyM ? 'movedOn' : 'stillThere'
+        ];
+      await waitUntil(
+        this.base,
+        lastFixAtom,
+        () => this.currentFix !== leftOver,
+        waitMs,
+      );
+    }
     await waitUntil(
       this.base,
       lastFixAtom,
@@ -56,7 +77,8 @@ export class Position {
     return this.currentFix;
   }
 
-  private switchWatch(): void {
+  /** Starts or stops the watch to suit its followers. */
+  switchWatch(): void {
     const isInFront = this.base.inFront.get();
     const isNeeded = [...this.followers].some(
       follower => isInFront || follower.runsInBackground?.(),
@@ -85,21 +107,31 @@ export class Position {
     });
   }
 
-  private receive(fix: Fix): void {
-    const {store, clock} = this.base;
-    const last = store.get(lastFixAtom);
-    const isFresh = isCurrent(fix, clock.now());
+  private receive(reported: Fix): void {
+    const now = this.base.clock.now();
+    const last = this.lastReport;
+    const sinceLastMs = reported.takenAt - (last?.fix.takenAt ?? -Infinity);
     // A stuck receiver repeats its last fix, which must not count as a signal.
-    const isNews =
-      !last ||
-      fix.takenAt > last.takenAt ||
-      (isFresh && !isSamePoint(fix, last));
-    if (!isNews) {
+    if (
+      last &&
+      sinceLastMs <= 0 &&
+      (isSamePoint(reported, last.fix) || !isCurrent(reported, now))
+    ) {
       return;
     }
+    // Fixes that arrive as far apart as they were taken are live, even if the phone's clock is wrong.
+    const isLive =
+      last &&
+      Math.abs(sinceLastMs - (now - last.receivedAt)) < LIVE_WITHIN_MS &&
+      sinceLastMs < FIX_WAIT_MS;
+    const fix = {
+      ...reported,
+      takenAt: isLive ? now : Math.min(now, reported.takenAt),
+    };
+    this.lastReport = {fix: reported, receivedAt: now};
     this.restartIn(RESTART_AFTER_SILENCE_MS);
-    store.set(lastFixAtom, fix);
-    if (isFresh) {
+    this.base.store.set(lastFixAtom, fix);
+    if (isCurrent(fix, now)) {
       [...this.followers].forEach(follower => follower.onFix?.(fix));
     }
   }

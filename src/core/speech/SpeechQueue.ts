@@ -13,6 +13,8 @@ const FOCUS_SETTLES_MS = 1000;
 interface Entry {
   message: Message;
   done: () => void;
+  /** It stopped being true while it was being spoken. */
+  isStale?: boolean;
 }
 
 /** Decides what is said next, and what may cut off what. */
@@ -32,7 +34,13 @@ export class SpeechQueue {
 
   add(message: Message): Promise<void> {
     return new Promise(done => {
-      this.drop(other => hasSameTopic(message, other));
+      this.drop(
+        other =>
+          hasSameTopic(message, other) ||
+          (message.priority === 'answer' &&
+            other.text === message.text &&
+            other.priority !== 'urgent'),
+      );
       const entry = {message, done};
       if (this.mustWait(entry)) {
         this.waiting.push(entry);
@@ -51,6 +59,9 @@ export class SpeechQueue {
   }
 
   drop(isStale: (message: Message) => boolean): void {
+    if (this.current && isStale(this.current.message)) {
+      this.current.isStale = true;
+    }
     const stale = this.waiting.filter(({message}) => isStale(message));
     this.waiting = this.waiting.filter(entry => !stale.includes(entry));
     stale.forEach(entry => entry.done());
@@ -86,11 +97,7 @@ export class SpeechQueue {
   private setAside(entry: Entry, cutBy: Message): void {
     const areBothAnswers =
       entry.message.priority === 'answer' && cutBy.priority === 'answer';
-    if (
-      areBothAnswers ||
-      hasSameTopic(entry.message, cutBy) ||
-      entry.message.text === cutBy.text
-    ) {
+    if (areBothAnswers || entry.isStale) {
       entry.done();
     } else {
       this.waiting.unshift(entry);

@@ -229,3 +229,14 @@ it('does not call the edge of the loaded map a dead end', async () => {
     await reached(fromSouth(380).street('Alder Road', [0, 380], [0, 900])),
   ).toBe('Alder Road continues.');
 });
+
+it('offers the arms of a junction that the walk began inside', async () => {
+  const town = fromSouth(200)
+    .street('Ring Road', [-99, -117], [99, -117])
+    .street('Ring Road', [99, -83], [-99, -83])
+    .joinUp();
+
+  expect(await reached(town)).toBe(
+    'Junction: Ring Road goes left and right, Alder Road goes ahead.',
+  );
+});

@@ -59,6 +59,7 @@ export class StreetWalk {
     const leg = legFrom(graph, link, from, LONGEST_STEP_M);
     const isBack =
       typeof leg.end !== 'string' &&
+      !leg.end.beganInside &&
       leg.end.junction.points.some(point => isSamePoint(point, from));
     const words = sentences(
       describeLeg(map, leg, this.base.settings.current.units),

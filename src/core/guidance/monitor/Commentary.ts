@@ -1,4 +1,5 @@
 import {followedStreetAtom, lastStopPassedAtom} from '@/atoms/guidance';
+import {speakingAtom} from '@/atoms/speech';
 import {t} from '@/i18n';
 import {capitalised, clauses, sentences} from '@/i18n/phrases';
 import type {Fix} from '@/models/Fix';
@@ -47,6 +48,7 @@ export class Commentary {
     this.stops = new StopLookout();
     this.untoldStop = null;
     this.sinceNumbersM += stride.metres;
+    const wasSilent = this.base.store.get(speakingAtom) === null;
 
     if (words !== this.toldStreet) {
       this.toldStreet = words;
@@ -62,9 +64,11 @@ export class Commentary {
       }
     }
 
+    // Its distance would go stale in the queue, so it waits here until nothing else is speaking.
     const junction =
       on &&
       announceJunctions &&
+      wasSilent &&
       this.junctions.look(graph, on, stride.courseDeg, units);
     if (junction) {
       this.voice.say('junction', junction);

@@ -3,8 +3,8 @@ import type {Units} from '@/models/Settings';
 import {angleBetween, angleToLine, metresBetween} from '@/utils/geo';
 
 import {describeJunction} from '../../streets/junctions/describeJunction';
-import {type Junction, isSameJunction} from '../../streets/junctions/Junction';
-import {legFrom} from '../../streets/junctions/Leg';
+import {isSameJunction} from '../../streets/junctions/Junction';
+import {type Arrival, legFrom} from '../../streets/junctions/Leg';
 import {
   type RoadGraph,
   canBeArm,
@@ -19,9 +19,17 @@ const TOO_LATE_M = 8;
 const FORGET_BEYOND_M = 60;
 const ALONG_STREET_DEG = 40;
 
+/** Someone who overshoots and turns back meets the junction with left and right swapped. */
+function isSameApproach(a: Arrival, b: Arrival): boolean {
+  return (
+    isSameJunction(a.junction, b.junction) &&
+    angleBetween(a.cameBy.bearingDeg, b.cameBy.bearingDeg) <= ALONG_STREET_DEG
+  );
+}
+
 /** Describes each junction once, as a walker comes up to it. */
 export class JunctionLookout {
-  private told: Junction[] = [];
+  private told: Arrival[] = [];
   private lastCourseDeg: number | null = null;
 
   look(
@@ -30,8 +38,10 @@ export class JunctionLookout {
     courseDeg: number | null,
     units: Units,
   ): string | null {
-    this.told = this.told.filter(({points}) =>
-      points.some(point => metresBetween(point, match.foot) < FORGET_BEYOND_M),
+    this.told = this.told.filter(({junction}) =>
+      junction.points.some(
+        point => metresBetween(point, match.foot) < FORGET_BEYOND_M,
+      ),
     );
     // One wild course would describe the junction behind, with left and right swapped.
     const isSteady =
@@ -57,6 +67,7 @@ export class JunctionLookout {
     );
     if (
       typeof end === 'string' ||
+      end.beganInside ||
       end.junction.kind === 'nameChange' ||
       lengthM > ANNOUNCE_AT_M ||
       lengthM < TOO_LATE_M
@@ -65,10 +76,10 @@ export class JunctionLookout {
     }
 
     const {junction, cameBy} = end;
-    if (this.told.some(other => isSameJunction(other, junction))) {
+    if (this.told.some(other => isSameApproach(other, end))) {
       return null;
     }
-    this.told.push(junction);
+    this.told.push(end);
     return describeJunction(graph.map, junction, {
       cameBy,
       distance: distanceWords(lengthM, units),

@@ -39,6 +39,10 @@ export class Monitor implements Guide {
     store.set(hushedAtom, isHushed);
     speech.withdraw(({priority}) => priority === 'monitor');
     speech.answer('app', t(isHushed ? 'monitor.hushed' : 'monitor.unhushed'));
+    if (!isHushed) {
+      // The street may have changed unheard, so the next fix names it.
+      this.narrator.forgetPosition();
+    }
   }
 
   onFix(fix: Fix): void {

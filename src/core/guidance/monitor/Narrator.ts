@@ -1,4 +1,4 @@
-import {followedStreetAtom} from '@/atoms/guidance';
+import {followedStreetAtom, lastStopPassedAtom} from '@/atoms/guidance';
 import type {Fix} from '@/models/Fix';
 import type {Box} from '@/models/Geo';
 import {boxAround, containsPoint, unionOf} from '@/utils/box';
@@ -40,7 +40,9 @@ export class Narrator {
   ) {
     this.feed = new StreetFeed(base, streets);
     this.voice = new MonitorVoice(base);
-    this.offMap = new OffMap(base, places, this.voice);
+    this.offMap = new OffMap(base, places, this.voice, () =>
+      this.breakCommentary(),
+    );
     this.commentary = new Commentary(base, this.voice);
     streets.onChange(() => this.catchUp());
   }
@@ -55,7 +57,7 @@ export class Narrator {
     if (map.covers(fix)) {
       this.describe(fix, stride);
     } else {
-      this.breakCommentary();
+      this.base.store.set(followedStreetAtom, undefined);
       const {lastOnMap} = this;
       const hasLeftArea =
         lastOnMap !== null &&
@@ -67,7 +69,7 @@ export class Narrator {
   forgetPosition(): void {
     this.lastFix = null;
     this.pace.forgetPosition();
-    this.offMap.cancel();
+    this.offMap.reset();
     this.voice.startAfresh();
     this.breakCommentary();
   }
@@ -76,7 +78,7 @@ export class Narrator {
     this.forgetPosition();
     this.pace = new Pace();
     this.lastOnMap = null;
-    this.offMap.reset();
+    this.base.store.set(lastStopPassedAtom, null);
     this.feed.release();
   }
 

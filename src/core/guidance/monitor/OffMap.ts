@@ -1,6 +1,8 @@
 import {t} from '@/i18n';
 import {sentences} from '@/i18n/phrases';
 import type {Fix} from '@/models/Fix';
+import type {ReverseAddress} from '@/models/Lookup';
+import {metresBetween} from '@/utils/geo';
 import {SECOND_MS} from '@/utils/time';
 
 import type {Base} from '../../Base';
@@ -14,13 +16,14 @@ const LOOKUP_EVERY_MS = 15 * SECOND_MS;
 export class OffMap {
   private nextLookupAt = 0;
   private question: object | null = null;
-  private toldStreet = '';
+  private told: {address: ReverseAddress; fix: Fix} | null = null;
   private isOutageTold = false;
 
   constructor(
     private readonly base: Base,
     private readonly places: PlaceFinder,
     private readonly voice: MonitorVoice,
+    private readonly onSpoke: () => void,
   ) {}
 
   async onFix(
@@ -45,14 +48,12 @@ export class OffMap {
     this.nextLookupAt = clock.now() + LOOKUP_EVERY_MS;
     if (source) {
       this.isOutageTold = false;
-      this.tellStreet(
-        source.street || source.text,
-        t('place.near', {address: source.text}),
-      );
+      this.tellAddress(source, fix);
     } else if (!this.isOutageTold) {
       const words = t(`place.${currentOutage(this.base)}`);
       this.isOutageTold = true;
-      this.toldStreet = '';
+      this.told = null;
+      this.onSpoke();
       speech.news(
         'monitor',
         hasLeftArea ? sentences(t('monitor.leftArea'), words) : words,
@@ -63,7 +64,7 @@ export class OffMap {
   /** Drops an answer that is still on its way. */
   cancel(): void {
     this.question = null;
-    this.toldStreet = '';
+    this.told = null;
   }
 
   /** The next outage is news again. */
@@ -72,10 +73,16 @@ export class OffMap {
     this.isOutageTold = false;
   }
 
-  private tellStreet(street: string, words: string): void {
-    if (street !== this.toldStreet) {
-      this.toldStreet = street;
-      this.voice.say('street', words);
+  private tellAddress(address: ReverseAddress, fix: Fix): void {
+    const {told} = this;
+    const hasMovedOn =
+      !told ||
+      metresBetween(told.fix, fix) >=
+        this.base.settings.current.monitorIntervalM;
+    if (hasMovedOn && address.text !== told?.address.text) {
+      this.told = {address, fix};
+      this.voice.say('street', t('place.near', {address: address.text}));
+      this.onSpoke();
     }
   }
 }

@@ -19,8 +19,10 @@ const LEAVING_MARGIN_M = 12;
 // A train crosses streets without being on them.
 const RIDING_ALONG_DEG = 25;
 
-// A railway can run beside a street for a while. A vehicle that follows streets this far is on them.
-const ROAD_VEHICLE_AFTER_M = 400;
+// A railway can run beside a street for a while. So a vehicle that has left the
+// streets must follow them three times as far, up to a limit, to be on them again.
+const OFF_STREET_WEIGHT = 3;
+const OFF_STREET_M = {min: 0, max: 400};
 // GPS strays for a few seconds at a time, so new words must hold this far before they are said.
 const MUST_HOLD_M = {
   walking: {on: 0, near: 20, away: 30},
@@ -39,7 +41,7 @@ export class StreetTracker {
   private readonly follower = new StreetFollower();
   private settled = {words: '', isOn: false};
   private pending = {words: '', heldM: 0};
-  private alongStreetsM = 0;
+  private offStreetM = 0;
 
   update(
     map: StreetMap,
@@ -51,13 +53,11 @@ export class StreetTracker {
     const fits =
       match !== undefined &&
       this.fits(match, fix, isRiding ? stride.courseDeg : null);
-    this.alongStreetsM = clamp(
-      this.alongStreetsM + (fits ? stride.metres : -stride.metres),
-      {min: 0, max: ROAD_VEHICLE_AFTER_M},
+    this.offStreetM = clamp(
+      this.offStreetM + stride.metres * (fits ? -1 : OFF_STREET_WEIGHT),
+      OFF_STREET_M,
     );
-    const wasOffStreet = this.settled.words !== '' && !this.settled.isOn;
-    const mayBeTrain =
-      isRiding && wasOffStreet && this.alongStreetsM < ROAD_VEHICLE_AFTER_M;
+    const mayBeTrain = isRiding && !this.settled.isOn && this.offStreetM > 0;
     const on = fits && !mayBeTrain ? match : null;
     const words = on ? onWords(on) : offStreetWords(map, fix, match);
 

@@ -138,3 +138,27 @@ describe('a train', () => {
     expect(app.heardLike(/Pass/)).toEqual(['Passing Oakby station']);
   });
 });
+
+it('takes a ride that starts at a corner for a bus, and names its first stop', async () => {
+  const app = await monitoring(
+    numberedCrossroads().node(
+      {highway: 'bus_stop', name: 'Town Hall'},
+      [8, 200],
+    ),
+  );
+  await app.stand([5, 12], {}, 20);
+
+  await app.travel(
+    [
+      [3, 12],
+      [3, 300],
+    ],
+    BUS,
+  );
+
+  expect(app.heard()).toEqual([
+    'Near Alder Road',
+    'On Alder Road',
+    'Passing Town Hall bus stop',
+  ]);
+});

@@ -32,10 +32,12 @@ export class AreaDownload {
     this.reminder = new Alarm(base.clock);
   }
 
-  async run(): Promise<Outcome> {
+  /** The request, and so its time limit, starts only when `turn` resolves. */
+  async run(turn: Promise<unknown>): Promise<Outcome> {
     const {signal} = this.cancellation;
     this.showProgress(0);
     this.remindLater();
+    await turn;
     const outcome = await downloadStreets(this.base, fileOf(this.area).box, {
       signal,
       onProgress: bytes => this.noteProgress(bytes),

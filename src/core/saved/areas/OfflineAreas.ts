@@ -16,6 +16,7 @@ import type {AreaShelf} from './AreaShelf';
 /** What the user can do with offline areas, and what they hear about it. */
 export class OfflineAreas {
   private readonly downloads = new Map<string, AreaDownload>();
+  private lastInLine: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly base: Base,
@@ -72,7 +73,9 @@ export class OfflineAreas {
       area,
     );
     this.downloads.set(area.id, download);
-    const outcome = await download.run();
+    const running = download.run(this.lastInLine);
+    this.lastInLine = running;
+    const outcome = await running;
     if (outcome === 'cancelled') {
       return;
     }

@@ -155,3 +155,17 @@ it('reports a file that is garbled but of the right size when it is first used',
 
   expect(app.heardLike(/missing or damaged/)).toHaveLength(1);
 });
+
+it('does not count time in line against a download', async () => {
+  const app = new Driver({prepare: phone => phone.service.delayAll(25_000)});
+
+  await app.do(
+    () =>
+      ['A', 'B', 'C'].forEach(name =>
+        app.core.areas.add(app.save(name, [0, 0]), 500),
+      ),
+    80,
+  );
+
+  expect(app.heardLike(/ready/)).toHaveLength(3);
+});

@@ -1,9 +1,10 @@
 import type {LatLon} from '@/models/Geo';
-import {metresBetween} from '@/utils/geo';
+import {angleBetween, bearingBetween, metresBetween} from '@/utils/geo';
 import {lengthOf} from '@/utils/line';
 import {minBy} from '@/utils/list';
 
 import {segmentsThrough} from '../map/matching';
+import {labelOf} from '../map/wayKinds';
 import {
   type Arm,
   type Junction,
@@ -18,9 +19,12 @@ import {
   startOf,
 } from './RoadGraph';
 
+const BEHIND_WITHIN_DEG = 60;
+
 export interface Arrival {
   junction: Junction;
   cameBy: Arm;
+  beganInside: boolean;
 }
 
 /** The way along a street to the next place where a walker has something to learn. */
@@ -71,7 +75,8 @@ export function legFrom(
   }
 }
 
-function endOf(graph: RoadGraph, {end, back}: Stretch): Leg['end'] {
+function endOf(graph: RoadGraph, stretch: Stretch): Leg['end'] {
+  const {end, back} = stretch;
   if (end === 'open' || end === 'loop') {
     return end;
   }
@@ -82,17 +87,38 @@ function endOf(graph: RoadGraph, {end, back}: Stretch): Leg['end'] {
       point,
       ({shape}) => shape === 'area',
     );
-    return square ? arrivalAt(squareAsJunction(graph, square), back) : end;
+    return square ? arrivalAt(squareAsJunction(graph, square), stretch) : end;
   }
-  return arrivalAt(junctionAt(graph, point), back);
+  return arrivalAt(junctionAt(graph, point), stretch);
 }
 
-/** A leg that began inside the junction came by none of its arms, and arrives nowhere new. */
-function arrivalAt(junction: Junction, back: Link): Leg['end'] {
+/** A leg that began inside the junction takes the arm that lies behind it, or makes one. */
+function arrivalAt(junction: Junction, {back, points}: Stretch): Arrival {
   const cameBy = junction.arms.find(arm =>
     arm.links.some(link => isSameLink(link, back)),
   );
-  return cameBy ? {junction, cameBy} : 'open';
+  if (cameBy) {
+    return {junction, cameBy, beganInside: false};
+  }
+  const own = {
+    label: labelOf(back.segment),
+    bearingDeg: bearingBetween(startOf(back), points[0]),
+    links: [back],
+  };
+  const behind = junction.arms.find(
+    arm =>
+      arm.label === own.label &&
+      angleBetween(arm.bearingDeg, own.bearingDeg) < BEHIND_WITHIN_DEG,
+  );
+  const kind =
+    behind || junction.kind === 'roundabout' || junction.kind === 'square'
+      ? junction.kind
+      : 'junction';
+  return {
+    junction: {...junction, kind},
+    cameBy: behind ?? own,
+    beganInside: true,
+  };
 }
 
 function nearestTo(point: LatLon, points: LatLon[]): LatLon {

@@ -34,10 +34,7 @@ export class PlaceFinder {
     const source = await this.firstSource(loading, point);
     const place =
       source === 'streets'
-        ? await this.completed(
-            placeOnMap(this.streets.map, point, knownStreet),
-            point,
-          )
+        ? await this.completed(this.onMap(point, knownStreet), point)
         : this.withoutStreets(source, knownStreet);
     this.streets.release(question);
     return place;
@@ -65,6 +62,17 @@ export class PlaceFinder {
     return (await within(clock, deadline - clock.now(), either)) ?? null;
   }
 
+  /** Near the edge of what is loaded, the nearest street may be one that we do not have. */
+  private onMap(point: LatLon, knownStreet?: string): Place {
+    const {map} = this.streets;
+    const place = placeOnMap(map, point, knownStreet);
+    const searchedM = place.kind === 'away' ? place.distanceM : SURROUNDINGS_M;
+    const isDoubtful =
+      (place.kind === 'away' || place.kind === 'nowhere') &&
+      !map.coversAll(boxAround(point, searchedM));
+    return isDoubtful ? this.withoutStreets(null) : place;
+  }
+
   private withoutStreets(
     address: ReverseAddress | null,
     knownStreet?: string,
@@ -84,7 +92,7 @@ export class PlaceFinder {
   /** Asks the service for what the map lacks: a number, or any name at all. */
   private async completed(place: Place, point: LatLon): Promise<Place> {
     const lacksNumber = place.kind === 'street' && !place.number;
-    if (!lacksNumber && place.kind !== 'nowhere') {
+    if (!lacksNumber && place.kind !== 'nowhere' && place.kind !== 'unknown') {
       return place;
     }
     const address = await within(

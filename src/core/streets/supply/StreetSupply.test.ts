@@ -105,3 +105,14 @@ it('clears saved streets and addresses, and keeps offline areas', async () => {
     expect.stringMatching(/^area/),
   ]);
 });
+
+it('does not make a new place wait behind the download of one that was left', async () => {
+  const app = await exploring(undefined, phone =>
+    phone.service.delayAll(40_000),
+  );
+  app.phone.service.delayAll(0);
+
+  await app.openMap([0, 2500]);
+
+  expect(app.heard()).toEqual(['Map ready']);
+});

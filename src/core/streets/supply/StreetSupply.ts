@@ -24,6 +24,7 @@ export class StreetSupply {
   private readonly wanted = new Map<object, Box>();
   /** Stays in memory, because the next question is usually about the same place. */
   private lastReleased: Box | null = null;
+  private download: {box: Box; cancellation: AbortController} | null = null;
   private readonly listeners: (() => void)[] = [];
   // Two lines, so that a saved file never waits behind the network.
   private diskLine: Promise<unknown>;
@@ -45,6 +46,7 @@ export class StreetSupply {
       await this.openSaved(box);
     }
     if (!this.map.coversAll(box)) {
+      this.abandonUnwantedDownload();
       this.networkLine = this.networkLine.then(() => this.downloadFor(user));
       await this.networkLine;
     }
@@ -102,11 +104,25 @@ export class StreetSupply {
     await this.openSaved(wanted);
     const areaBoxes = this.areas.files().map(file => file.box);
     for (const box of boxesAround(this.map.missingCells(wanted), areaBoxes)) {
-      const data = await downloadStreets(this.base, box).catch(() => null);
+      this.download = {box, cancellation: new AbortController()};
+      const data = await downloadStreets(this.base, box, {
+        signal: this.download.cancellation.signal,
+      }).catch(() => null);
       if (!data) {
         return;
       }
       this.add(this.cache.add(box, data), data);
+    }
+  }
+
+  /** A download that nobody waits for may finish, but not while another waits behind it. */
+  private abandonUnwantedDownload(): void {
+    const {download} = this;
+    if (
+      download &&
+      ![...this.wanted.values()].some(box => overlaps(box, download.box))
+    ) {
+      download.cancellation.abort();
     }
   }
 
