@@ -6,6 +6,7 @@ import {AppRegistry, Platform} from 'react-native';
 import {createCore} from '@/core/createCore';
 import {createPhonePorts} from '@/native-modules/createPhonePorts';
 import {TalkBackSurface, VoiceOverSurface} from '@/native-modules/finger';
+import {followThemeSetting} from '@/native-modules/followThemeSetting';
 import {moveFocus} from '@/native-modules/moveFocus';
 
 import App from './App';
@@ -15,6 +16,7 @@ import {name} from './app.json';
 // activity. Building the ports also registers notifee's runner and handlers.
 const ports = createPhonePorts();
 const core = createCore(ports);
+followThemeSetting(core.store);
 
 const Surface = Platform.OS === 'ios' ? VoiceOverSurface : TalkBackSurface;
 

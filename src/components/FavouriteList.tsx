@@ -87,7 +87,7 @@ export function FavouriteList({
     <ListPage
       items={matches}
       keyOf={({id}) => id}
-      rowOf={favourite => (
+      renderRow={favourite => (
         <PlaceRow
           title={favourite.name}
           details={detailsOf(favourite)}

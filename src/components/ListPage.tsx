@@ -12,21 +12,21 @@ interface Props<Item> {
   children: ReactNode;
   items: Item[];
   keyOf: (item: Item, index: number) => string;
-  rowOf: (item: Item) => ReactElement;
+  renderRow: (item: Item) => ReactElement;
 }
 
 export function ListPage<Item>({
   children,
   items,
   keyOf,
-  rowOf,
+  renderRow,
 }: Props<Item>): ReactElement {
   const {scheme} = useTheme();
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item}) => <ReadableWidth>{rowOf(item)}</ReadableWidth>}
+      renderItem={({item}) => <ReadableWidth>{renderRow(item)}</ReadableWidth>}
       ListHeaderComponent={<Column>{children}</Column>}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  createContext,
-  useContext,
-  useRef,
-} from 'react';
+import {type ReactElement, type ReactNode, useContext, useRef} from 'react';
 import {
   Pressable,
   type StyleProp,
@@ -15,13 +8,9 @@ import {
 import {useTheme} from 'styled-components/native';
 
 import type {Colour} from '@/constant/theme';
+import {LastFocusContext} from '@/hooks/useMoveFocus';
 
 import {type Action, asCustomActions} from './Action';
-
-/** Hears which control was used last, so that a sheet can give focus back to it. */
-export const ControlUsedContext = createContext<
-  ((control: RefObject<View | null>) => void) | null
->(null);
 
 interface Props {
   label: string;
@@ -51,9 +40,9 @@ export function Tappable({
 }: Props): ReactElement {
   const {colour} = useTheme();
   const control = useRef<View>(null);
-  const onUsed = useContext(ControlUsedContext);
+  const noteFocus = useContext(LastFocusContext);
   const noted = (run: () => void) => () => {
-    onUsed?.(control);
+    noteFocus?.(control);
     run();
   };
   const pressedStyle = {

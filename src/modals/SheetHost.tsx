@@ -6,10 +6,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import {Keyboard, type View} from 'react-native';
+import {type HostInstance, Keyboard} from 'react-native';
 
-import {ControlUsedContext} from '@/components/Tappable';
-import {useMoveFocus} from '@/hooks/useMoveFocus';
+import {LastFocusContext, useMoveFocus} from '@/hooks/useMoveFocus';
 import {type SheetContent, SheetContext} from '@/hooks/useSheet';
 
 import {Sheet} from './Sheet';
@@ -22,7 +21,7 @@ export function SheetHost({children}: PropsWithChildren): ReactElement {
   const moveFocus = useMoveFocus();
   const [queue, setQueue] = useState<SheetContent[]>([]);
   const [isClosing, setIsClosing] = useState(false);
-  const opener = useRef<RefObject<View | null>>(null);
+  const opener = useRef<RefObject<HostInstance | null>>(null);
 
   const show = useCallback((content: SheetContent) => {
     Keyboard.dismiss();
@@ -34,7 +33,7 @@ export function SheetHost({children}: PropsWithChildren): ReactElement {
     );
   }, []);
 
-  const noteOpener = useCallback((control: RefObject<View | null>) => {
+  const noteOpener = useCallback((control: RefObject<HostInstance | null>) => {
     opener.current = control;
   }, []);
 
@@ -50,7 +49,7 @@ export function SheetHost({children}: PropsWithChildren): ReactElement {
 
   return (
     <SheetContext value={show}>
-      <ControlUsedContext value={noteOpener}>{children}</ControlUsedContext>
+      <LastFocusContext value={noteOpener}>{children}</LastFocusContext>
       {queue.length > 0 && !isClosing && (
         <Sheet content={queue[0]} onClose={close} />
       )}

@@ -45,15 +45,15 @@ it('writes once the folder can be made, after an earlier failure', async () => {
   await folder.write('a', 'Café');
 
   expect(fs.writeFile.mock.calls).toEqual([
-    ['/documents/streets/a', 'Café', 'utf8'],
+    ['/documents/streets/a', 'Q2Fmw6k=', 'base64'],
   ]);
 });
 
 it('reads a file of the folder as UTF-8', async () => {
-  fs.readFile.mockResolvedValue('Café');
+  fs.readFile.mockResolvedValue('Q2Fmw6k=');
 
   expect(await folder.read('a')).toBe('Café');
-  expect(fs.readFile).toHaveBeenCalledWith('/documents/streets/a', 'utf8');
+  expect(fs.readFile).toHaveBeenCalledWith('/documents/streets/a', 'base64');
 });
 
 it('moves a file within the folder', async () => {

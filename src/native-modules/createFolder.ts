@@ -7,6 +7,8 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {utf8fromString, utf8toString} from '@exodus/bytes/utf8.js';
 
 import type {Folder} from '@/ports/Folder';
 
@@ -24,10 +26,12 @@ export function createFolder(folderName: string): Folder {
         .filter(entry => entry.isFile())
         .map(({name, size}) => ({name, bytes: size}));
     },
-    read: name => readFile(pathOf(name), 'utf8'),
+    // The library's own UTF-8 mode is slow enough to stall the finger on a large file.
+    read: async name =>
+      utf8toString(fromBase64(await readFile(pathOf(name), 'base64'))),
     async write(name, text) {
       await makePrivateFolder(folder);
-      await writeFile(pathOf(name), text, 'utf8');
+      await writeFile(pathOf(name), toBase64(utf8fromString(text)), 'base64');
     },
     move: (from, to) => moveFile(pathOf(from), pathOf(to)),
     async remove(name) {

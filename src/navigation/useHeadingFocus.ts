@@ -1,9 +1,9 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import {type RefObject, useCallback, useRef} from 'react';
+import {type RefObject, useCallback, useContext, useRef} from 'react';
 import type {Text} from 'react-native';
 
-import {useMoveFocus} from '@/hooks/useMoveFocus';
+import {LastFocusContext, useMoveFocus} from '@/hooks/useMoveFocus';
 import {useCore} from '@/hooks/useWiring';
 
 import type {Routes} from './routes';
@@ -16,10 +16,12 @@ export function useHeadingFocus(): RefObject<Text | null> {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const {speech} = useCore();
   const moveFocus = useMoveFocus();
+  const noteFocus = useContext(LastFocusContext);
   const heading = useRef<Text>(null);
 
   useFocusEffect(
     useCallback(() => {
+      noteFocus?.(heading);
       speech.waitForFocus();
       const timer = setTimeout(arrive, LONGEST_TRANSITION_MS);
       const stopListening = navigation.addListener(
@@ -39,7 +41,7 @@ export function useHeadingFocus(): RefObject<Text | null> {
       }
 
       return stopWaiting;
-    }, [moveFocus, navigation, speech]),
+    }, [moveFocus, navigation, noteFocus, speech]),
   );
   return heading;
 }

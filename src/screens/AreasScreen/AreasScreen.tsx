@@ -19,7 +19,7 @@ export function AreasScreen(): ReactElement {
     <ListPage
       items={areas}
       keyOf={({id}) => id}
-      rowOf={area => <AreaCard area={area} />}>
+      renderRow={area => <AreaCard area={area} />}>
       <ActionButton
         emphasis="primary"
         icon="download"

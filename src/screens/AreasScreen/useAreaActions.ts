@@ -32,21 +32,18 @@ export function useAreaActions(
       }),
   };
 
-  if (isDownloading) {
-    return [{label: t('areas.cancel'), run: () => areas.cancel(area)}];
-  }
-  if (area.status === 'ready') {
-    return [
-      {
-        label: t('common.explore'),
-        run: () => navigate('Explore', {place: area.centre}),
-      },
-      {label: t('areas.refresh'), run: () => areas.download(area)},
-      deleteArea,
-    ];
-  }
+  const isReady = area.status === 'ready';
+  const explore = {
+    label: t('common.explore'),
+    run: () => navigate('Explore', {place: area.centre}),
+  };
+  const cancel = {label: t('areas.cancel'), run: () => areas.cancel(area)};
+  const download = {
+    label: t(isReady ? 'areas.refresh' : 'areas.retry'),
+    run: () => areas.download(area),
+  };
   return [
-    {label: t('areas.retry'), run: () => areas.download(area)},
-    deleteArea,
+    ...(isReady ? [explore] : []),
+    ...(isDownloading ? [cancel] : [download, deleteArea]),
   ];
 }

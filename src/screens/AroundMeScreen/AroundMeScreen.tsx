@@ -39,7 +39,7 @@ export function AroundMeScreen(): ReactElement {
     <ListPage
       items={things}
       keyOf={({thing}) => thing.id}
-      rowOf={nearby => <ThingRow {...nearby} />}>
+      renderRow={nearby => <ThingRow {...nearby} />}>
       <Choices
         title={t('around.show')}
         values={NEARBY_FILTERS}

@@ -63,15 +63,15 @@ export function useMapActions(): MapActions {
         {label: t('streetWalk.choose'), run: () => streetWalk.chooseNextWay()},
         {label: t('streetWalk.goBack'), run: () => streetWalk.goBack()},
         {label: t('streetWalk.repeat'), run: () => speech.repeat('streetWalk')},
-        {label: t('streetWalk.end'), run: () => streetWalk.end()},
       ]
-    : [
-        {
-          label: t('streetWalk.start'),
-          icon: 'route',
-          run: () => explore.startStreetWalk(),
-        },
-      ];
+    : [];
+  const walk: Action = isWalking
+    ? {label: t('streetWalk.end'), run: () => streetWalk.end()}
+    : {
+        label: t('streetWalk.start'),
+        icon: 'route',
+        run: () => explore.startStreetWalk(),
+      };
   const others: Action[] = [
     {
       label: t('explore.return'),
@@ -108,8 +108,12 @@ export function useMapActions(): MapActions {
   };
 
   // During a walk, its steps are used over and over, so they come first in a screen reader's list.
-  const all = isWalking
-    ? [...steps, ...zoom, ...pan, centre, ...others, repeat]
-    : [...zoom, ...pan, centre, ...steps, ...others, repeat];
-  return {zoom, pan, labelled: [...steps, centre, ...others], repeat, all};
+  const all = [...steps, ...zoom, ...pan, centre, walk, ...others, repeat];
+  return {
+    zoom,
+    pan,
+    labelled: [walk, ...steps, centre, ...others],
+    repeat,
+    all,
+  };
 }

@@ -38,7 +38,7 @@ export function FindScreen(): ReactElement {
     <ListPage
       items={results}
       keyOf={result => clauses(result.name, whereabouts(result))}
-      rowOf={place => (
+      renderRow={place => (
         <PlaceRow
           title={place.name}
           details={[whereabouts(place)]}

@@ -27,7 +27,7 @@ export function ImportScreen(): ReactElement {
     <ListPage
       items={plan?.entries ?? []}
       keyOf={(_, index) => String(index)}
-      rowOf={({draft, isDuplicate}) => (
+      renderRow={({draft, isDuplicate}) => (
         <Entry accessible>
           <BodyText $weight="medium">{draft.name}</BodyText>
           {draft.address ? <HelpText>{draft.address}</HelpText> : null}

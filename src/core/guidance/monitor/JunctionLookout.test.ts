@@ -1,5 +1,5 @@
 import {monitoring} from '@test/support/Driver';
-import {alderRoad, crossroads} from '@test/towns/crossroads';
+import {alderRoad} from '@test/towns/crossroads';
 
 describe('a junction', () => {
   it('is described once, about 25 m before', async () => {

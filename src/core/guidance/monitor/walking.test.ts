@@ -1,9 +1,5 @@
 import {monitoring} from '@test/support/Driver';
-import {
-  alderRoad,
-  crossroads,
-  numberedCrossroads,
-} from '@test/towns/crossroads';
+import {alderRoad, numberedCrossroads} from '@test/towns/crossroads';
 import {TownPlan} from '@test/towns/TownPlan';
 
 const STREET = /^(On|Near) /;

@@ -76,9 +76,10 @@ export function AreaCard({area}: {area: OfflineArea}): ReactElement {
         {failure ? <BodyText>{failure}</BodyText> : null}
       </Stack>
       <ButtonRow>
-        {actions.map(action => (
+        {actions.map((action, place) => (
+          // Keyed by place, so that focus stays put when Refresh turns into Cancel.
           <ActionButton
-            key={action.label}
+            key={place}
             {...action}
             fullLabel={t('areas.actionOn', {action: action.label, area: name})}
           />

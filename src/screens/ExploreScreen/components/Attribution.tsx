@@ -16,6 +16,7 @@ export function Attribution(): ReactElement {
         x={8}
         y={13}
         fontFamily={FONT.medium}
+        fontWeight="500"
         fontSize={12}
         fill={colour.textMuted}>
         {t('common.attribution')}

@@ -28,7 +28,7 @@ export function MapControls({actions}: {actions: MapActions}): ReactElement {
         </ButtonRow>
         <ButtonRow>
           {actions.labelled.map((action, place) => (
-            // Keyed by place, so that focus stays put when "Walk the street" turns into its first step.
+            // Keyed by place, so that focus stays put when "Walk the street" turns into "End the walk".
             <ActionButton key={place} {...action} />
           ))}
         </ButtonRow>
@@ -44,6 +44,7 @@ const Controls = styled(Column)`
 
 const Group = styled.View<{$count: number}>`
   flex-grow: ${({$count}) => $count};
+  flex-basis: ${({$count}) => $count * 56 - 8}px;
   flex-direction: row;
   gap: 8px;
 `;

@@ -1,5 +1,6 @@
 import {type ReactElement, memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import styled from 'styled-components/native';
 
@@ -36,9 +37,14 @@ export const MapDrawing = memo(function Drawing(): ReactElement {
   const {width, height} = view.size;
   return (
     <>
+      {/* Android repaints a whole Svg when any part changes, so the streets have their own. */}
       <Svg width={width} height={height}>
         <Turntable x={width / 2} y={height / 2}>
           <StreetLayer view={view} />
+        </Turntable>
+      </Svg>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Turntable x={width / 2} y={height / 2}>
           <TouchedStreet view={view} />
           <Markers view={view} />
           <StreetNames view={view} />

@@ -21,6 +21,7 @@ export function NorthMark(): ReactElement {
         y={13}
         textAnchor="middle"
         fontFamily={FONT.bold}
+        fontWeight="700"
         fontSize={18}
         fill={colour.text}>
         {t('explore.northMark')}

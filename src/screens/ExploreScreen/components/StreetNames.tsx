@@ -44,6 +44,7 @@ export function StreetNames({view}: {view: CentredView}): ReactElement {
               y={NAME_SIZE * 0.35}
               textAnchor="middle"
               fontFamily={FONT.bold}
+              fontWeight="700"
               fontSize={NAME_SIZE}
               fill={colour.page}>
               {name}
