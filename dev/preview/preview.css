@@ -46,6 +46,12 @@ body {
   field-sizing: content;
 }
 
+/* On a phone, a covered screen keeps its size. Without one, its list would render every row. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* React Native's Modal is added to the body. This holds it within the phone. */
 body > div {
   position: absolute;

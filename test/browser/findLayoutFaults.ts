@@ -5,7 +5,9 @@ export function findLayoutFaults() {
   const faults: string[] = [];
   const shown = (selector: string) =>
     [...root.querySelectorAll<HTMLElement>(selector)].filter(
-      element => element.checkVisibility() && !element.closest('svg'),
+      element =>
+        element.checkVisibility({visibilityProperty: true}) &&
+        !element.closest('svg'),
     );
 
   /** The part of the text that is in view. Only a scrolling ancestor may hide any of it. */

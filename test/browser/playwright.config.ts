@@ -1,23 +1,8 @@
-import {existsSync} from 'node:fs';
-import {delimiter, join} from 'node:path';
-
 import {defineConfig} from '@playwright/test';
 
-const PORT = 5273;
+import {findChromium} from './findChromium';
 
-function findChromium() {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const onPath = ['chromium', 'chromium-browser'].flatMap(name =>
-    folders.map(folder => join(folder, name)),
-  );
-  const found = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  if (!found) {
-    throw new Error(
-      'Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.',
-    );
-  }
-  return found;
-}
+const PORT = 5273;
 
 export default defineConfig({
   testMatch: '*.spec.ts',
