@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import type {Action} from './Action';
 import {ActionButton} from './ActionButton';
 import {Card} from './Layout';
-import {BodyText, TitleText} from './Typography';
+import {BodyText, LeadText} from './Typography';
 
 interface Props {
   title?: string;
@@ -16,7 +16,7 @@ interface Props {
 export function Callout({title, text, action}: Props): ReactElement {
   return (
     <Warning>
-      {title ? <TitleText>{title}</TitleText> : null}
+      {title ? <LeadText>{title}</LeadText> : null}
       <BodyText>{text}</BodyText>
       {action && <ActionButton {...action} />}
     </Warning>

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Icon} from './Icon';
 import {ButtonRow, Stack} from './Layout';
 import {Tappable} from './Tappable';
-import {BodyText, LabelText} from './Typography';
+import {BodyText, StrongText} from './Typography';
 
 interface Props<Value> {
   title: string;
@@ -23,7 +23,7 @@ export function Choices<Value extends string | number>({
 }: Props<Value>): ReactElement {
   return (
     <Stack $gap={8}>
-      <LabelText>{title}</LabelText>
+      <StrongText>{title}</StrongText>
       <ButtonRow accessibilityRole="radiogroup">
         {values.map(value => (
           <Choice

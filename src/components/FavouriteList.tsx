@@ -21,7 +21,7 @@ import {bearingBetween, metresBetween} from '@/utils/geo';
 
 import {EmptyState} from './EmptyState';
 import {ListPage} from './ListPage';
-import {PlaceRow} from './PlaceRow';
+import {PlaceEntry} from './PlaceEntry';
 import {TextField} from './TextField';
 
 // The count waits for a pause in typing, or it would talk over the keyboard's echo.
@@ -34,7 +34,7 @@ interface Props {
   children: ReactNode;
   controlsOf: (
     favourite: Favourite,
-  ) => Omit<ComponentProps<typeof PlaceRow>, 'title'>;
+  ) => Omit<ComponentProps<typeof PlaceEntry>, 'title'>;
 }
 
 /** The searchable list of favourites, for managing them or for picking one. */
@@ -88,7 +88,7 @@ export function FavouriteList({
       items={matches}
       keyOf={({id}) => id}
       renderRow={favourite => (
-        <PlaceRow
+        <PlaceEntry
           title={favourite.name}
           details={detailsOf(favourite)}
           {...controlsOf(favourite)}

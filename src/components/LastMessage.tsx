@@ -8,7 +8,7 @@ import type {Feature} from '@/models/Feature';
 
 import {ActionButton} from './ActionButton';
 import {Card} from './Layout';
-import {BodyText, LabelText} from './Typography';
+import {BodyText, StrongText} from './Typography';
 
 interface Props {
   feature: Feature;
@@ -30,7 +30,7 @@ export function LastMessage({
   return (
     <Card>
       {message ? (
-        <LabelText $size={size}>{message}</LabelText>
+        <StrongText $size={size}>{message}</StrongText>
       ) : (
         <BodyText $colour="textMuted">{placeholder}</BodyText>
       )}

@@ -32,7 +32,7 @@ export const ReadableWidth = styled.View`
   align-self: center;
 `;
 
-export const Column = styled(ReadableWidth)`
+export const PageColumn = styled(ReadableWidth)`
   gap: 16px;
   padding: 12px ${GUTTER}px ${GUTTER}px;
 `;

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {useTheme} from 'styled-components/native';
 
-import {Column, ReadableWidth} from './Layout';
+import {PageColumn, ReadableWidth} from './Layout';
 
 // Left on, the list would scroll to keep an old row in place as search results change.
 const STAY_AT_TOP = {disabled: true};
@@ -27,7 +27,7 @@ export function ListPage<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({item}) => <ReadableWidth>{renderRow(item)}</ReadableWidth>}
-      ListHeaderComponent={<Column>{children}</Column>}
+      ListHeaderComponent={<PageColumn>{children}</PageColumn>}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       indicatorStyle={scheme === 'dark' ? 'white' : 'black'}

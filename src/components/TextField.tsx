@@ -12,7 +12,7 @@ import {FONT} from '@/constant/theme';
 import {useMoveFocus} from '@/hooks/useMoveFocus';
 
 import {Stack} from './Layout';
-import {BodyText, LabelText} from './Typography';
+import {BodyText, StrongText} from './Typography';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -41,7 +41,7 @@ export function TextField({
 
   return (
     <Stack $gap={8}>
-      <LabelText nativeID={labelId}>{label}</LabelText>
+      <StrongText nativeID={labelId}>{label}</StrongText>
       <Input
         {...inputProps}
         ref={input}

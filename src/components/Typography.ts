@@ -20,10 +20,10 @@ export const HelpText = styled(BodyText).attrs({
   $colour: 'textMuted',
 })``;
 
-export const LabelText = styled(BodyText).attrs({$weight: 'bold'})``;
+export const StrongText = styled(BodyText).attrs({$weight: 'bold'})``;
 
-export const TitleText = styled(LabelText).attrs({$size: 'title'})``;
+export const LeadText = styled(StrongText).attrs({$size: 'title'})``;
 
-export const LargeText = styled(LabelText).attrs({$size: 'large'})``;
+export const LargeText = styled(StrongText).attrs({$size: 'large'})``;
 
-export const Heading = styled(TitleText).attrs({accessibilityRole: 'header'})``;
+export const Heading = styled(LeadText).attrs({accessibilityRole: 'header'})``;

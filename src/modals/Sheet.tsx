@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import {ActionButton} from '@/components/ActionButton';
-import {Column, ReadableWidth, Stack} from '@/components/Layout';
+import {PageColumn, ReadableWidth, Stack} from '@/components/Layout';
 import {BodyText, Heading} from '@/components/Typography';
 import {useMoveFocus} from '@/hooks/useMoveFocus';
 import type {SheetContent} from '@/hooks/useSheet';
@@ -40,7 +40,7 @@ export function Sheet({content, onClose}: Props): ReactElement {
           onAccessibilityEscape={dismiss}
           $bottom={bottom}>
           <ScrollView>
-            <Column>
+            <PageColumn>
               <Heading ref={heading}>{content.title}</Heading>
               {content.text ? <BodyText>{content.text}</BodyText> : null}
               <Stack $gap={8}>
@@ -53,7 +53,7 @@ export function Sheet({content, onClose}: Props): ReactElement {
                 ))}
                 <ActionButton label={content.dismissLabel} run={dismiss} />
               </Stack>
-            </Column>
+            </PageColumn>
           </ScrollView>
         </Panel>
       </Scrim>

@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 import {alertDistanceSchema} from './Favourite';
 
-export const SPEECH_RATE = {min: 0.5, max: 2};
-export const MONITOR_INTERVAL_M = {min: 10, max: 200};
+const SPEECH_RATE = {min: 0.5, max: 2};
+const MONITOR_INTERVAL_M = {min: 10, max: 200};
 
 export const PUBLIC_SERVERS = {
   nominatimUrl: 'https://nominatim.openstreetmap.org',

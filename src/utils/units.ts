@@ -1,6 +1,6 @@
 import type {Units} from '@/models/Settings';
 
-export const METRES_PER_FOOT = 0.3048;
+const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_MILE = 1609.344;
 
 export interface Range {

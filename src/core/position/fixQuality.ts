@@ -14,7 +14,7 @@ export function isAccurate({accuracyM}: Pick<Fix, 'accuracyM'>): boolean {
   return accuracyM <= WORST_GOOD_ACCURACY_M;
 }
 
-export function isMoving(fix: Fix): boolean {
+function isMoving(fix: Fix): boolean {
   return (fix.speedMps ?? 0) > MOVING_FROM_MPS;
 }
 

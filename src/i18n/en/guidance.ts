@@ -31,7 +31,6 @@ export const monitor = {
   passing: 'Passing {{stop}}',
   passed: 'Passed {{stop}}',
   leftArea: 'Leaving the offline area',
-  lastMessage: 'Last message',
   noMessage: 'Nothing said yet',
   lastAlert: 'Last alert',
   noAlert: 'No alert yet',

@@ -5,7 +5,7 @@ import {Keyboard} from 'react-native';
 
 import {ActionButton} from '@/components/ActionButton';
 import {ListPage} from '@/components/ListPage';
-import {PlaceRow} from '@/components/PlaceRow';
+import {PlaceEntry} from '@/components/PlaceEntry';
 import {StatusLine} from '@/components/StatusLine';
 import {TextField} from '@/components/TextField';
 import {HelpText} from '@/components/Typography';
@@ -39,7 +39,7 @@ export function FindScreen(): ReactElement {
       items={results}
       keyOf={result => clauses(result.name, whereabouts(result))}
       renderRow={place => (
-        <PlaceRow
+        <PlaceEntry
           title={place.name}
           details={[whereabouts(place)]}
           onPress={() => navigate('Explore', {place: {...place}}, REUSE_SCREEN)}

@@ -11,7 +11,7 @@ import {settingsSchema} from '@/models/Settings';
 
 import {DataRows} from './components/DataRows';
 import {DistanceStepper} from './components/DistanceStepper';
-import {Section} from './components/Section';
+import {SettingsGroup} from './components/SettingsGroup';
 import {Stepper} from './components/Stepper';
 
 const SPEECH_RATES = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
@@ -26,7 +26,7 @@ export function PreferencesScreen(): ReactElement {
   return (
     <Page>
       <StatusLine feature="settings" placeholder={t('settings.invitation')} />
-      <Section title={t('settings.speech')}>
+      <SettingsGroup title={t('settings.speech')}>
         <Choices
           title={t('settings.units')}
           values={settingsSchema.shape.units.options}
@@ -44,8 +44,8 @@ export function PreferencesScreen(): ReactElement {
           })}
           onChange={rate => settings.changeSpeechRate(rate)}
         />
-      </Section>
-      <Section title={t('settings.walking')}>
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.walking')}>
         <DistanceStepper
           name="monitorIntervalM"
           title={t('settings.monitorInterval')}
@@ -62,8 +62,8 @@ export function PreferencesScreen(): ReactElement {
           isOn={current.announceJunctions}
           onChange={isOn => settings.change('announceJunctions', isOn)}
         />
-      </Section>
-      <Section title={t('settings.display')}>
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.display')}>
         <Choices
           title={t('settings.theme')}
           values={settingsSchema.shape.theme.options}
@@ -77,10 +77,10 @@ export function PreferencesScreen(): ReactElement {
           isOn={current.headingUp}
           onChange={isOn => settings.change('headingUp', isOn)}
         />
-      </Section>
-      <Section title={t('settings.data')}>
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.data')}>
         <DataRows />
-      </Section>
+      </SettingsGroup>
     </Page>
   );
 }

@@ -11,8 +11,8 @@ import {ButtonRow, Ruled, Stack} from '@/components/Layout';
 import {
   BodyText,
   HelpText,
-  LabelText,
-  TitleText,
+  StrongText,
+  LeadText,
 } from '@/components/Typography';
 import {useVisibleAtom} from '@/hooks/useVisibleAtom';
 import {useCore} from '@/hooks/useWiring';
@@ -61,15 +61,15 @@ export function AreaCard({area}: {area: OfflineArea}): ReactElement {
           failure,
         )}
         {...asCustomActions(actions)}>
-        <TitleText>{name}</TitleText>
+        <LeadText>{name}</LeadText>
         <Status>
           {status === 'downloading' && (
             <ActivityIndicator aria-hidden color={colour.accent} />
           )}
           {status === 'ready' && <Icon name="tick" />}
-          <LabelText $colour={status === 'failed' ? 'danger' : 'accent'}>
+          <StrongText $colour={status === 'failed' ? 'danger' : 'accent'}>
             {t(`areas.status.${status}`)}
-          </LabelText>
+          </StrongText>
         </Status>
         {progress ? <HelpText>{progress}</HelpText> : null}
         {copy ? <HelpText>{copy}</HelpText> : null}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PlaceRow} from '@/components/PlaceRow';
+import {PlaceEntry} from '@/components/PlaceEntry';
 import {clauses} from '@/i18n/phrases';
 import type {NearbyThing} from '@/models/NearbyThing';
 import {REUSE_SCREEN} from '@/navigation/routes';
@@ -23,7 +23,7 @@ export function ThingRow({
     navigate('Editor', {position: 'place', name, point: {lat, lon}});
 
   return (
-    <PlaceRow
+    <PlaceEntry
       title={name}
       details={[clauses(what(), where())]}
       onPress={explore}

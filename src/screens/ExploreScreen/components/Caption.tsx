@@ -7,7 +7,7 @@ import styled from 'styled-components/native';
 import {isWalkingStreetAtom, mapViewAtom} from '@/atoms/map';
 import {type Action, asCustomActions} from '@/components/Action';
 import {IconButton} from '@/components/IconButton';
-import {LabelText} from '@/components/Typography';
+import {StrongText} from '@/components/Typography';
 import {GUTTER} from '@/constant/theme';
 import {useEm, useProminentSize} from '@/hooks/useEm';
 import {useLastMessage} from '@/hooks/useLastMessage';
@@ -50,12 +50,12 @@ export function Caption({
             accessibilityRole="text"
             accessibilityLabel={words}
             {...asCustomActions(actions)}>
-            <LabelText
+            <StrongText
               $size={
                 words.length <= LARGE_UP_TO_CHARACTERS ? prominentSize : 'body'
               }>
               {words}
-            </LabelText>
+            </StrongText>
           </View>
         </Scroller>
         <IconButton {...repeat} />
@@ -64,7 +64,7 @@ export function Caption({
   );
 }
 
-const Banner = styled(LabelText)`
+const Banner = styled(StrongText)`
   flex-shrink: 0;
   padding: 2px ${GUTTER}px;
   background-color: ${({theme}) => theme.colour.notice};

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 
 import {ActionButton} from '@/components/ActionButton';
 import {IconButton} from '@/components/IconButton';
-import {ButtonRow, Column} from '@/components/Layout';
+import {ButtonRow, PageColumn} from '@/components/Layout';
 import {LocationCallout} from '@/components/LocationCallout';
 import {HelpText} from '@/components/Typography';
 
@@ -38,7 +38,7 @@ export function MapControls({actions}: {actions: MapActions}): ReactElement {
   );
 }
 
-const Controls = styled(Column)`
+const Controls = styled(PageColumn)`
   gap: 8px;
 `;
 

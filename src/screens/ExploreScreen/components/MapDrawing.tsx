@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 
 import {mapViewAtom} from '@/atoms/map';
 import {Icon} from '@/components/Icon';
-import {LabelText} from '@/components/Typography';
+import {StrongText} from '@/components/Typography';
 import {useSettings} from '@/hooks/useSettings';
 import {useVisibleAtom} from '@/hooks/useVisibleAtom';
 import {distanceWords} from '@/i18n/phrases';
@@ -56,9 +56,9 @@ export const MapDrawing = memo(function Drawing(): ReactElement {
         <Attribution />
       </Svg>
       <Span>
-        <LabelText $size="small">
+        <StrongText $size="small">
           {t('explore.span', {distance: distanceWords(view.spanM, units)})}
-        </LabelText>
+        </StrongText>
       </Span>
     </>
   );

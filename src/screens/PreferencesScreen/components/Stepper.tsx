@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 import {IconButton} from '@/components/IconButton';
 import {ButtonRow, Stack} from '@/components/Layout';
-import {BodyText, HelpText, LabelText} from '@/components/Typography';
+import {BodyText, HelpText, StrongText} from '@/components/Typography';
 import {useEm} from '@/hooks/useEm';
 import {clauses} from '@/i18n/phrases';
 
@@ -40,7 +40,7 @@ export function Stepper({
           accessible
           accessibilityLabel={clauses(title, valueWords)}
           $basis={useEm() * LEAST_TEXT_EMS}>
-          <LabelText>{title}</LabelText>
+          <StrongText>{title}</StrongText>
           <BodyText>{valueWords}</BodyText>
         </Words>
         <ButtonRow>

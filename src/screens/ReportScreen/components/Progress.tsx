@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 
 import {reportProgressAtom} from '@/atoms/guidance';
 import {Card} from '@/components/Layout';
-import {BodyText, LabelText, LargeText} from '@/components/Typography';
+import {BodyText, StrongText, LargeText} from '@/components/Typography';
 import {useSettings} from '@/hooks/useSettings';
 import {useVisibleAtom} from '@/hooks/useVisibleAtom';
 import {distanceWords} from '@/i18n/phrases';
@@ -30,9 +30,9 @@ export function Progress(): ReactElement {
   return (
     <Tinted>
       <View accessible accessibilityLabel={remaining}>
-        <LabelText $size="figure" $colour="accent">
+        <StrongText $size="figure" $colour="accent">
           {figure}
-        </LabelText>
+        </StrongText>
         <BodyText $weight="medium">{words.join(' ')}</BodyText>
       </View>
       <Track
@@ -44,7 +44,7 @@ export function Progress(): ReactElement {
         aria-valuenow={percent}>
         <Done style={{width: `${percent}%`}} />
       </Track>
-      <LabelText aria-hidden>{t('report.done', {percent})}</LabelText>
+      <StrongText aria-hidden>{t('report.done', {percent})}</StrongText>
     </Tinted>
   );
 }

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {Ruled} from '@/components/Layout';
 import {Heading} from '@/components/Typography';
 
-export function Section({
+export function SettingsGroup({
   title,
   children,
 }: PropsWithChildren<{title: string}>): ReactElement {

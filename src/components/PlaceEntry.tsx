@@ -9,7 +9,7 @@ import {Ruled} from './Layout';
 import {ListRow} from './ListRow';
 
 /** A row in a list of places. Its custom actions are also in a sheet, for use by sight. */
-export function PlaceRow(row: ComponentProps<typeof ListRow>): ReactElement {
+export function PlaceEntry(row: ComponentProps<typeof ListRow>): ReactElement {
   const {t} = useTranslation();
   const showSheet = useSheet();
   const {title, actions} = row;
