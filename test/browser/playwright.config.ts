@@ -21,5 +21,6 @@ export default defineConfig({
     command: `npm run dev -- --port ${PORT} --strictPort`,
     cwd: '../..',
     port: PORT,
+    gracefulShutdown: {signal: 'SIGINT', timeout: 5000},
   },
 });

@@ -85,6 +85,12 @@ describe('the street under the finger', () => {
     );
   });
 
+  it('is only the street where its own slip road leaves it', async () => {
+    const town = alderRoad().way({highway: 'primary_link'}, [0, 0], [60, 60]);
+
+    expect(await wordsAt(town, [-3, 0])).toBe('Alder Road');
+  });
+
   it('is only the bridge where it passes over a road', async () => {
     const town = alderRoad().way(
       {highway: 'primary', name: 'High Bridge', bridge: 'yes'},

@@ -3,6 +3,7 @@ import {boxAround, containsPoint} from '@/utils/box';
 import {isSamePoint, metresBetween} from '@/utils/geo';
 import {minBy} from '@/utils/list';
 
+import {classOf} from '../map/wayKinds';
 import {type Junction, junctionAt} from './Junction';
 import {type RoadGraph, canBeArm} from './RoadGraph';
 
@@ -36,8 +37,12 @@ export function junctionNear(
     : undefined;
 }
 
+/** Where only its own slip road leaves a street, the house number is worth more. */
 function isCorner(graph: RoadGraph, point: LatLon): boolean {
-  const [first, ...others] = graph.linksAt(point).map(link => link.segment);
+  const [first, ...others] = graph
+    .linksAt(point)
+    .map(link => link.segment)
+    .filter(segment => segment.name || classOf(segment) !== 'slipRoad');
   return (
     others.length > 1 &&
     others.some(({name, shape}) => name !== first.name || shape !== first.shape)
