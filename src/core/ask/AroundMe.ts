@@ -30,6 +30,7 @@ import {
 } from './thingsNear';
 
 const SPOKEN_COUNT = 5;
+// How far the user may get while the streets load.
 const WALKS_ON_M = 20;
 // Any nearer, and a direction means nothing.
 const HERE_M = 3;

@@ -9,8 +9,7 @@ import {waitUntil} from '../waitUntil';
 import {isCurrent} from './fixQuality';
 
 const FIX_WAIT_MS = 8 * SECOND_MS;
-// A fix left over from the last question is still current, but the user may have moved since.
-const NEWER_FIX_WAIT_MS = {stillThere: 400, movedOn: 3 * SECOND_MS};
+const BRIEF_WAIT_MS = 400;
 const LIVE_WITHIN_MS = 400;
 const RESTART_AFTER_FAULT_MS = 5 * SECOND_MS;
 const RESTART_AFTER_SILENCE_MS = 30 * SECOND_MS;
@@ -50,29 +49,13 @@ export class Position {
 
   async waitForFix(): Promise<Fix | null> {
     const leftOver = this.stopWatch ? null : this.currentFix;
+    const limitMs = leftOver
+      ? newerFixWaitMs(leftOver, this.base.clock.now())
+      : FIX_WAIT_MS;
+    const hasCome = (): boolean =>
+      this.currentFix !== null && this.currentFix !== leftOver;
     const stop = this.follow();
-    if (leftOver) {
-      const movedSinceM =
-        ((leftOver.speedMps ?? 0) *
-          (this.base.clock.now() - leftOver.takenAt)) /
-        SECOND_MS;
-      const waitMs =
-        NEWER_FIX_WAIT_MS[
-          movedSinceM > leftOver.accuracyM ? 'movedOn' : 'stillThere'
-        ];
-      await waitUntil(
-        this.base,
-        lastFixAtom,
-        () => this.currentFix !== leftOver,
-        waitMs,
-      );
-    }
-    await waitUntil(
-      this.base,
-      lastFixAtom,
-      () => this.currentFix !== null,
-      FIX_WAIT_MS,
-    );
+    await waitUntil(this.base, lastFixAtom, hasCome, limitMs);
     stop();
     return this.currentFix;
   }
@@ -140,4 +123,14 @@ export class Position {
     this.restartIn(RESTART_AFTER_FAULT_MS);
     [...this.followers].forEach(follower => follower.onFault?.());
   }
+}
+
+/** A fix left over from the last question will do, unless the user has moved on or it is about to expire. */
+function newerFixWaitMs(leftOver: Fix, now: number): number {
+  const movedSinceM =
+    ((leftOver.speedMps ?? 0) * (now - leftOver.takenAt)) / SECOND_MS;
+  const willDo =
+    movedSinceM <= leftOver.accuracyM &&
+    isCurrent(leftOver, now + BRIEF_WAIT_MS);
+  return willDo ? BRIEF_WAIT_MS : FIX_WAIT_MS;
 }

@@ -34,13 +34,7 @@ export class SpeechQueue {
 
   add(message: Message): Promise<void> {
     return new Promise(done => {
-      this.drop(
-        other =>
-          hasSameTopic(message, other) ||
-          (message.priority === 'answer' &&
-            other.text === message.text &&
-            other.priority !== 'urgent'),
-      );
+      this.drop(older => replaces(message, older));
       const entry = {message, done};
       if (this.mustWait(entry)) {
         this.waiting.push(entry);
@@ -134,6 +128,11 @@ function cutsIn({priority}: Message): boolean {
   return priority === 'urgent' || priority === 'answer';
 }
 
-function hasSameTopic(a: Message, b: Message): boolean {
-  return a.topic !== undefined && a.topic === b.topic;
+/** Repeat also replaces the message that it repeats, or the user would hear it twice. */
+function replaces(newer: Message, older: Message): boolean {
+  const isRepeat =
+    newer.priority === 'answer' &&
+    newer.text === older.text &&
+    older.priority !== 'urgent';
+  return isRepeat || (newer.topic !== undefined && newer.topic === older.topic);
 }
