@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+
 import {screen} from '@testing-library/react-native';
 import {Dimensions, Platform} from 'react-native';
 
@@ -24,6 +26,20 @@ it.each([
     expect(topScreen().screenOrientation).toBe(orientation);
   },
 );
+
+it.each([
+  ['iPhone', '', 1],
+  ['iPad', '~ipad', 4],
+])('an %s has the orientations that suit it', (_, keySuffix, count) => {
+  const plist = readFileSync('ios/Hereabouts/Info.plist', 'utf8');
+
+  const [listed] = plist
+    .split(`UISupportedInterfaceOrientations${keySuffix}</key>`)[1]
+    .split('</array>');
+
+  expect(listed).toContain('UIInterfaceOrientationPortrait<');
+  expect(listed.match(/<string>/g)).toHaveLength(count);
+});
 
 it('does not take a swipe on the map for "back"', async () => {
   const app = await renderApp();

@@ -20,7 +20,7 @@ import type {Base} from '../Base';
 import {isAccurate} from '../position/fixQuality';
 import type {Whereabouts} from '../position/Whereabouts';
 import {explainingWait} from '../speech/explainingWait';
-import {currentOutage} from '../streets/supply/callService';
+import {outageWords} from '../streets/supply/callService';
 import type {StreetSupply} from '../streets/supply/StreetSupply';
 import {
   AROUND_M,
@@ -174,7 +174,7 @@ export class AroundMe {
     const isComplete = map.coversAll(boxAround(origin, AROUND_M));
     const gap = map.covers(origin)
       ? t('around.partial')
-      : t(`place.${currentOutage(this.base)}`);
+      : outageWords(this.base);
     return sentences(
       isUncertain && t('location.uncertain'),
       !isComplete && gap,

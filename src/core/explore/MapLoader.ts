@@ -7,7 +7,7 @@ import {type CentredView, viewRadiusM} from '@/utils/projection';
 import {Alarm} from '@/utils/time';
 
 import type {Base} from '../Base';
-import {currentOutage} from '../streets/supply/callService';
+import {outageWords} from '../streets/supply/callService';
 import {StreetFeed} from '../streets/supply/StreetFeed';
 import type {StreetSupply} from '../streets/supply/StreetSupply';
 
@@ -118,7 +118,7 @@ export class MapLoader {
 
   private wordsFor(status: Status): string {
     return status === 'outage'
-      ? t(`place.${currentOutage(this.base)}`)
+      ? outageWords(this.base)
       : t(`explore.${status}`);
   }
 

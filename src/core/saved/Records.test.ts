@@ -87,6 +87,19 @@ describe('a failed write', () => {
   });
 });
 
+it('keeps the id and the creation time of a favourite that is edited', async () => {
+  const app = new Driver();
+  const home = app.save('Home', [0, 0]);
+  await app.wait(60);
+
+  app.core.favourites.save({...home, name: 'Flat'}, home.id);
+
+  expect(home.id).toMatch(/^[\da-f-]{36}$/);
+  expect((await app.relaunch()).core.favourites.all).toEqual([
+    {...home, name: 'Flat', updatedAt: '2027-01-04T09:01:00.000Z'},
+  ]);
+});
+
 it("starts with the units of the phone's locale", () => {
   expect(
     new Driver({prepare: phone => (phone.usesMetric = false)}).core.settings

@@ -46,6 +46,7 @@ export const streetWalk = {
   left: 'On the left: {{places}}',
   right: 'On the right: {{places}}',
   middle: 'On the way: {{places}}',
+  offMap: 'That way leaves the loaded map',
   deadEnd: 'Dead end',
 
   continues: '{{street}} continues',

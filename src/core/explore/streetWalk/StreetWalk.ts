@@ -2,14 +2,18 @@ import {isWalkingStreetAtom} from '@/atoms/map';
 import {t} from '@/i18n';
 import {sentences} from '@/i18n/phrases';
 import type {LatLon} from '@/models/Geo';
-import {isSamePoint} from '@/utils/geo';
+import {ANSWER_LIMIT_MS} from '@/ports/AddressService';
+import {boxOf, widened} from '@/utils/box';
+import {within} from '@/utils/time';
 
 import type {Base} from '../../Base';
-import {legFrom} from '../../streets/junctions/Leg';
+import {explainingWait} from '../../speech/explainingWait';
+import {type Leg, legFrom} from '../../streets/junctions/Leg';
+import {outageWords} from '../../streets/supply/callService';
 import type {StreetSupply} from '../../streets/supply/StreetSupply';
 import type {MapCamera} from '../MapCamera';
 import type {MapLoader} from '../MapLoader';
-import {describeLeg} from './describeLeg';
+import {ROADSIDE_M, describeLeg} from './describeLeg';
 import {type Standpoint, standpointAfter, standpointNear} from './Standpoint';
 
 // A longer stretch with no junction is taken in several steps.
@@ -27,7 +31,8 @@ export class StreetWalk {
   ) {}
 
   start(centre: LatLon): void {
-    if (!this.isLoadedAt(centre)) {
+    if (!this.streets.map.covers(centre)) {
+      this.loader.explainGap();
       return;
     }
     const first = standpointNear(this.streets.graph, centre);
@@ -50,22 +55,25 @@ export class StreetWalk {
     );
   }
 
-  advance(): void {
-    const {link, from} = this.here.ways[this.here.chosen];
-    if (!this.isLoadedAt(from)) {
-      return;
-    }
+  async advance(): Promise<void> {
+    const {here} = this;
+    const {link, from} = here.ways[here.chosen];
     const {graph, map} = this.streets;
     const leg = legFrom(graph, link, from, LONGEST_STEP_M);
-    const isBack =
-      typeof leg.end !== 'string' &&
-      !leg.end.beganInside &&
-      leg.end.junction.points.some(point => isSamePoint(point, from));
-    const words = sentences(
-      describeLeg(map, leg, this.base.settings.current.units),
-      isBack && t('streetWalk.loop'),
-    );
-    this.standAt([...this.trail, standpointAfter(graph, leg)], words);
+    if (leg.points.every(point => map.covers(point))) {
+      const words = describeLeg(map, leg, this.base.settings.current.units);
+      this.standAt([...this.trail, standpointAfter(graph, leg)], words);
+      return;
+    }
+    const isLoaded = await this.loadAlong(leg);
+    if (this.here !== here || !this.camera.isOnScreen) {
+      return;
+    }
+    if (isLoaded) {
+      await this.advance();
+    } else {
+      this.say(sentences(t('streetWalk.offMap'), outageWords(this.base)));
+    }
   }
 
   goBack(): void {
@@ -94,12 +102,16 @@ export class StreetWalk {
     return this.trail[this.trail.length - 1];
   }
 
-  private isLoadedAt(point: LatLon): boolean {
-    const isLoaded = this.streets.map.covers(point);
-    if (!isLoaded) {
-      this.loader.explainGap();
-    }
-    return isLoaded;
+  private async loadAlong({points}: Leg): Promise<boolean> {
+    const loading = this.streets.load(this, widened(boxOf(points), ROADSIDE_M));
+    await explainingWait(
+      this.base,
+      'streetWalk',
+      t('explore.loading'),
+      within(this.base.clock, ANSWER_LIMIT_MS, loading),
+    );
+    this.streets.release(this);
+    return points.every(point => this.streets.map.covers(point));
   }
 
   private standAt(trail: Standpoint[], words: string): void {

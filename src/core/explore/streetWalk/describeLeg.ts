@@ -6,7 +6,12 @@ import type {LatLon} from '@/models/Geo';
 import type {Units} from '@/models/Settings';
 import type {Landmark} from '@/models/StreetData';
 import {boxOf, widened} from '@/utils/box';
-import {bearingBetween, metresBetween, wrapDegrees} from '@/utils/geo';
+import {
+  bearingBetween,
+  isSamePoint,
+  metresBetween,
+  wrapDegrees,
+} from '@/utils/geo';
 import {type LinePosition, nearestOnLine} from '@/utils/line';
 import {unique} from '@/utils/list';
 
@@ -20,7 +25,7 @@ import {rangeWords} from '../../streets/map/numberWords';
 import type {StreetMap} from '../../streets/map/StreetMap';
 import {labelOf} from '../../streets/map/wayKinds';
 
-const ROADSIDE_M = 25;
+export const ROADSIDE_M = 25;
 // What is mapped this near the centre line could be on either side.
 const MIDDLE_M = 2;
 const MAX_SHOPS_A_SIDE = 4;
@@ -45,7 +50,7 @@ export function describeLeg(map: StreetMap, leg: Leg, units: Units): string {
   );
 }
 
-function endWords(map: StreetMap, {end, back}: Leg): string {
+function endWords(map: StreetMap, {end, back, points}: Leg): string {
   return match(end)
     .with('open', () =>
       t('streetWalk.continues', {street: labelOf(back.segment)}),
@@ -62,9 +67,15 @@ function endWords(map: StreetMap, {end, back}: Leg): string {
         path && t('streetWalk.continues', {street: labelOf(path)}),
       );
     })
-    .otherwise(({junction, cameBy}) =>
-      describeJunction(map, junction, {cameBy}),
-    );
+    .otherwise(({junction, cameBy, beganInside}) => {
+      const hasLooped =
+        !beganInside &&
+        junction.points.some(point => isSamePoint(point, points[0]));
+      return sentences(
+        describeJunction(map, junction, {cameBy}),
+        hasLooped && t('streetWalk.loop'),
+      );
+    });
 }
 
 /** Stops and shops, in the order in which they are passed. */

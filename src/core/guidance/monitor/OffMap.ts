@@ -7,7 +7,7 @@ import {SECOND_MS} from '@/utils/time';
 
 import type {Base} from '../../Base';
 import type {PlaceFinder} from '../../streets/lookup/PlaceFinder';
-import {currentOutage} from '../../streets/supply/callService';
+import {outageWords} from '../../streets/supply/callService';
 import type {MonitorVoice} from './MonitorVoice';
 
 const LOOKUP_EVERY_MS = 15 * SECOND_MS;
@@ -50,7 +50,7 @@ export class OffMap {
       this.isOutageTold = false;
       this.tellAddress(source, fix);
     } else if (!this.isOutageTold) {
-      const words = t(`place.${currentOutage(this.base)}`);
+      const words = outageWords(this.base);
       this.isOutageTold = true;
       this.told = null;
       this.onSpoke();

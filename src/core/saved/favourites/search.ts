@@ -10,6 +10,8 @@ interface SearchKeys {
 
 // Folding text is slow, and a favourite never changes: an edit makes a new one.
 const knownKeys = new WeakMap<Favourite, SearchKeys>();
+// Each keystroke searches the same list.
+const knownLists = new WeakMap<Favourite[], SearchKeys[]>();
 
 export function inNameOrder(favourites: Favourite[]): Favourite[] {
   return favourites
@@ -24,7 +26,8 @@ export function searchFavourites(
   query: string,
 ): Favourite[] {
   const wanted = foldText(tidyText(query));
-  const all = favourites.map(keysOf);
+  const all = knownLists.get(favourites) ?? favourites.map(keysOf);
+  knownLists.set(favourites, all);
   return [
     ...all.filter(({name}) => name.includes(wanted)),
     ...all.filter(

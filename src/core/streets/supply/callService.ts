@@ -1,3 +1,4 @@
+import {t} from '@/i18n';
 import type {Box} from '@/models/Geo';
 import type {Outage} from '@/models/Lookup';
 import type {StreetData} from '@/models/StreetData';
@@ -72,4 +73,8 @@ export function downloadStreets(
 /** On Android a timeout looks just like being offline, so the network's state decides. */
 export function currentOutage({online}: Base): Outage {
   return online.get() ? 'notResponding' : 'offline';
+}
+
+export function outageWords(base: Base): string {
+  return t(`place.${currentOutage(base)}`);
 }
