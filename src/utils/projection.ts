@@ -1,6 +1,7 @@
-import type {LatLon, XY} from '@/models/Geo';
+import type {Box, LatLon, XY} from '@/models/Geo';
 import type {MapView} from '@/models/MapView';
 
+import {boxAround} from './box';
 import {RADIANS_PER_DEGREE, movedBy, offsetFrom} from './geo';
 
 export interface CentredView extends MapView {
@@ -20,6 +21,10 @@ export function viewRadiusM(view: MapView): number {
   return (
     Math.hypot(view.size.width, view.size.height) / 2 / pointsPerMetre(view)
   );
+}
+
+export function boxInView(view: CentredView): Box {
+  return boxAround(view.centre, viewRadiusM(view));
 }
 
 /** Points right of and below the canvas's centre, with north up. */

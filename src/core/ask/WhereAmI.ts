@@ -4,15 +4,14 @@ import {t} from '@/i18n';
 import {accuracyWords, ageWords, compassWord, sentences} from '@/i18n/phrases';
 import type {Fix, Heading} from '@/models/Fix';
 import type {Units} from '@/models/Settings';
-import {containsPoint} from '@/utils/box';
 
 import type {Base} from '../Base';
 import {isAccurate} from '../position/fixQuality';
 import type {Whereabouts} from '../position/Whereabouts';
+import type {AreaShelf} from '../saved/areas/AreaShelf';
 import {explainingWait} from '../speech/explainingWait';
 import {type Place, placeSentences, placeWords} from '../streets/lookup/Place';
 import type {PlaceFinder} from '../streets/lookup/PlaceFinder';
-import type {StreetShelf} from '../streets/supply/StreetFiles';
 
 export class WhereAmI {
   private isBusy = false;
@@ -21,7 +20,7 @@ export class WhereAmI {
     private readonly base: Base,
     private readonly whereabouts: Whereabouts,
     private readonly places: PlaceFinder,
-    private readonly areas: StreetShelf,
+    private readonly areas: AreaShelf,
   ) {}
 
   async ask(): Promise<void> {
@@ -90,10 +89,7 @@ export class WhereAmI {
 
   /** No network and no offline area. Streets that happen to be cached may be old. */
   private isCutOff(fix: Fix): boolean {
-    return (
-      !this.base.online.get() &&
-      !this.areas.files().some(({box}) => containsPoint(box, fix))
-    );
+    return !this.base.online.get() && !this.areas.covers(fix);
   }
 }
 

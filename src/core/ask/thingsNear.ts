@@ -11,7 +11,12 @@ import {groupBy, sortBy, withoutTwins} from '@/utils/list';
 import {onceEachLandmark, typeWords} from '../streets/map/landmarks';
 import {matchesNear, nearestOf, segmentsThrough} from '../streets/map/matching';
 import type {StreetMap} from '../streets/map/StreetMap';
-import {classOf, isRoad, labelOf} from '../streets/map/wayKinds';
+import {
+  classOf,
+  isNamedOnSurface,
+  isRoad,
+  labelOf,
+} from '../streets/map/wayKinds';
 
 export const AROUND_M = 200;
 // The halves of a crossing with an island, or over a dual carriageway.
@@ -41,12 +46,7 @@ export function favouritesNear(
 
 /** Each named street, at its nearest point. */
 export function streetsNear(map: StreetMap, origin: LatLon): Thing[] {
-  const matches = matchesNear(
-    map,
-    origin,
-    AROUND_M,
-    ({name, level}) => name !== '' && level !== 'tunnel',
-  );
+  const matches = matchesNear(map, origin, AROUND_M, isNamedOnSurface);
   return [...groupBy(matches, match => match.segment.name).values()]
     .flatMap(ofStreet => nearestOf(ofStreet) ?? [])
     .map(({segment, foot, isInside}) => ({

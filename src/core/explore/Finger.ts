@@ -45,10 +45,6 @@ export class Finger {
     });
   }
 
-  get isDown(): boolean {
-    return this.lastPoint !== null;
-  }
-
   moveTo(point: LatLon): void {
     const from = this.lastPoint;
     this.lastPoint = point;

@@ -1,9 +1,7 @@
 import {mapContentsAtom} from '@/atoms/map';
 import {t} from '@/i18n';
-import type {Box} from '@/models/Geo';
 import {ANSWER_LIMIT_MS} from '@/ports/AddressService';
-import {boxAround} from '@/utils/box';
-import {type CentredView, viewRadiusM} from '@/utils/projection';
+import {type CentredView, boxInView} from '@/utils/projection';
 import {Alarm} from '@/utils/time';
 
 import type {Base} from '../Base';
@@ -132,8 +130,4 @@ export class MapLoader {
       });
     }
   }
-}
-
-function boxInView(view: CentredView): Box {
-  return boxAround(view.centre, viewRadiusM(view));
 }

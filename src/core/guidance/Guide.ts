@@ -17,6 +17,11 @@ export interface Guide {
   reset(): void;
 }
 
+/** "Monitor off". */
+export function offWords(guides: Guide[]): string {
+  return t('guidance.off', {guides: guideWords(guides.map(({name}) => name))});
+}
+
 /** "Monitor and Report". */
 export function guideWords(names: GuideName[]): string {
   return listWords(

@@ -7,7 +7,7 @@ import type {Base} from '../Base';
 import {isAccurate} from '../position/fixQuality';
 import type {Whereabouts} from '../position/Whereabouts';
 import type {Records} from '../saved/Records';
-import {type Guide, type GuideName, guideWords} from './Guide';
+import {type Guide, type GuideName, guideWords, offWords} from './Guide';
 import {Pocket} from './Pocket';
 import {ProximityAlerts} from './ProximityAlerts';
 import {markRunning} from './runningMark';
@@ -76,7 +76,7 @@ export class Outing {
   }
 
   /** GPS and the task outlive the farewell, because a locked phone falls silent when they end. */
-  async leave(guides: Guide[], farewell: string): Promise<void> {
+  async leave(guides: Guide[], farewell = offWords(guides)): Promise<void> {
     const {speech} = this.base;
     this.setGuides(this.guides.filter(guide => !guides.includes(guide)));
     for (const guide of guides) {
@@ -105,7 +105,7 @@ export class Outing {
 
   async stopAll(reason?: string): Promise<void> {
     if (this.guides.length > 0) {
-      const off = t('guidance.off', {guides: guideWords(this.names)});
+      const off = offWords(this.guides);
       await this.leave(this.guides, reason ? sentences(reason, off) : off);
     }
   }

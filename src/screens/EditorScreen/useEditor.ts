@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {type Control, useForm} from 'react-hook-form';
 
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
@@ -32,8 +32,9 @@ export function useEditor(subject: EditorSubject): Editor {
   const {units, defaultAlertM} = useSettings();
   const edited =
     subject.position === 'saved' ? favourites.byId(subject.id) : undefined;
+  const resolver = useMemo(() => zodResolver(editorSchema(units)), [units]);
   const form = useForm<TypedValues, unknown, CheckedValues>({
-    resolver: zodResolver(editorSchema(units)),
+    resolver,
     defaultValues: {
       name: subject.position === 'place' ? subject.name : (edited?.name ?? ''),
       address: edited?.address ?? '',

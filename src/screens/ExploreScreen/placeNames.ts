@@ -1,14 +1,14 @@
 import type {LatLon, XY} from '@/models/Geo';
 import type {StreetSegment} from '@/models/StreetData';
-import {boxAround, containsPoint} from '@/utils/box';
+import {containsPoint} from '@/utils/box';
 import {bearingBetween, metresBetween, movedToward, partWay} from '@/utils/geo';
 import {nearestOnLine} from '@/utils/line';
 import {groupBy, sortBy} from '@/utils/list';
 import {
   type CentredView,
+  boxInView,
   pointsPerMetre,
   toCanvas,
-  viewRadiusM,
 } from '@/utils/projection';
 
 import {layerOf} from './streetPaths';
@@ -87,7 +87,7 @@ export function placeNames(
 
 /** Points along the lines that are in view, nearest the centre first. */
 function perchesOn(view: CentredView, lines: LatLon[][]): Perch[] {
-  const box = boxAround(view.centre, viewRadiusM(view));
+  const box = boxInView(view);
   const perches = lines.flatMap(line =>
     line.slice(1).flatMap((to, i) => {
       const count = Math.ceil(

@@ -123,17 +123,17 @@ function sideOf(
 
 /** Every stop is named. A long row of shops is cut short. */
 function sideWords(landmarks: Landmark[]): string {
-  const unnamedShops = landmarks
+  const unlistedShops = landmarks
     .filter(({kind}) => kind === 'shop')
     .slice(MAX_SHOPS_A_SIDE);
   const names = landmarks
-    .filter(landmark => !unnamedShops.includes(landmark))
+    .filter(landmark => !unlistedShops.includes(landmark))
     .map(landmark =>
       landmark.kind === 'stop' ? stopWords(landmark) : landmark.name,
     );
   const rest =
-    unnamedShops.length > 0
-      ? [t('common.more', {count: unnamedShops.length})]
+    unlistedShops.length > 0
+      ? [t('common.more', {count: unlistedShops.length})]
       : [];
   return listWords([...unique(names), ...rest]);
 }

@@ -5,7 +5,7 @@ import type {Fix} from '@/models/Fix';
 
 import type {Base} from '../../Base';
 import type {LocationGate} from '../../position/LocationGate';
-import {type Guide, guideWords} from '../Guide';
+import type {Guide} from '../Guide';
 import type {Outing} from '../Outing';
 import {BatteryGuard, STOP_BELOW_PERCENT, isFlat} from './BatteryGuard';
 import type {Narrator} from './Narrator';
@@ -26,12 +26,7 @@ export class Monitor implements Guide {
   }
 
   switchTo(isOn: boolean): Promise<void> {
-    return isOn
-      ? this.start()
-      : this.outing.leave(
-          [this],
-          t('guidance.off', {guides: guideWords([this.name])}),
-        );
+    return isOn ? this.start() : this.outing.leave([this]);
   }
 
   hush(isHushed: boolean): void {

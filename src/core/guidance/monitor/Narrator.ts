@@ -1,14 +1,14 @@
 import {followedStreetAtom, lastStopPassedAtom} from '@/atoms/guidance';
 import type {Fix} from '@/models/Fix';
 import type {Box} from '@/models/Geo';
-import {boxAround, containsPoint, unionOf} from '@/utils/box';
+import {boxAround, unionOf} from '@/utils/box';
 import {movedToward} from '@/utils/geo';
 
 import type {Base} from '../../Base';
 import {courseOf, isCurrent} from '../../position/fixQuality';
+import type {AreaShelf} from '../../saved/areas/AreaShelf';
 import type {PlaceFinder} from '../../streets/lookup/PlaceFinder';
 import {StreetFeed} from '../../streets/supply/StreetFeed';
-import type {StreetShelf} from '../../streets/supply/StreetFiles';
 import type {StreetSupply} from '../../streets/supply/StreetSupply';
 import {Commentary} from './Commentary';
 import {MonitorVoice} from './MonitorVoice';
@@ -35,7 +35,7 @@ export class Narrator {
   constructor(
     private readonly base: Base,
     private readonly streets: StreetSupply,
-    private readonly areas: StreetShelf,
+    private readonly areas: AreaShelf,
     places: PlaceFinder,
   ) {
     this.feed = new StreetFeed(base, streets);
@@ -59,9 +59,8 @@ export class Narrator {
     } else {
       this.base.store.set(followedStreetAtom, undefined);
       const {lastOnMap} = this;
-      const hasLeftArea =
-        lastOnMap !== null &&
-        this.areas.files().some(({box}) => containsPoint(box, lastOnMap));
+      const hasLeftArea = (): boolean =>
+        lastOnMap !== null && this.areas.covers(lastOnMap);
       this.offMap.onFix(fix, this.feed.loading, hasLeftArea);
     }
   }

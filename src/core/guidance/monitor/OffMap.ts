@@ -29,7 +29,7 @@ export class OffMap {
   async onFix(
     fix: Fix,
     loading: Promise<unknown>,
-    hasLeftArea: boolean,
+    hasLeftArea: () => boolean,
   ): Promise<void> {
     const {clock, speech} = this.base;
     if (this.question || clock.now() < this.nextLookupAt) {
@@ -56,7 +56,7 @@ export class OffMap {
       this.onSpoke();
       speech.news(
         'monitor',
-        hasLeftArea ? sentences(t('monitor.leftArea'), words) : words,
+        hasLeftArea() ? sentences(t('monitor.leftArea'), words) : words,
       );
     }
   }

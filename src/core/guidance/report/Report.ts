@@ -18,7 +18,7 @@ import {isCurrent} from '../../position/fixQuality';
 import type {LocationGate} from '../../position/LocationGate';
 import type {Favourites} from '../../saved/favourites/Favourites';
 import {SILENT_WAIT_MS} from '../../speech/explainingWait';
-import {type Guide, guideWords} from '../Guide';
+import type {Guide} from '../Guide';
 import type {Outing} from '../Outing';
 import {milestonesFor} from './milestones';
 
@@ -71,10 +71,7 @@ export class Report implements Guide {
   }
 
   stop(): Promise<void> {
-    return this.outing.leave(
-      [this],
-      t('guidance.off', {guides: guideWords([this.name])}),
-    );
+    return this.outing.leave([this]);
   }
 
   onFix(fix: Fix): void {

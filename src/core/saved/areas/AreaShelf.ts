@@ -1,9 +1,10 @@
 import {areasAtom} from '@/atoms/saved';
 import {t} from '@/i18n';
 import {distanceWords, sentences} from '@/i18n/phrases';
+import type {LatLon} from '@/models/Geo';
 import {type OfflineArea, offlineAreaSchema} from '@/models/OfflineArea';
 import type {FileEntry} from '@/ports/Folder';
-import {boxAround} from '@/utils/box';
+import {boxAround, containsPoint} from '@/utils/box';
 
 import type {Base} from '../../Base';
 import {snappedToGrid} from '../../streets/map/grid';
@@ -61,6 +62,10 @@ export class AreaShelf implements StreetShelf {
 
   files(): StreetFile[] {
     return this.all.filter(({status}) => status === 'ready').map(fileOf);
+  }
+
+  covers(point: LatLon): boolean {
+    return this.files().some(({box}) => containsPoint(box, point));
   }
 
   nameOf({centreFavouriteId, radiusM}: OfflineArea): string {

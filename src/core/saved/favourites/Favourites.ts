@@ -36,7 +36,7 @@ export class Favourites {
     return this.base.store.get(favouritesAtom);
   }
 
-  byId(id: string | null | undefined): Favourite | undefined {
+  byId(id: string | undefined): Favourite | undefined {
     return this.all.find(favourite => favourite.id === id);
   }
 

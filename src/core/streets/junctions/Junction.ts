@@ -152,13 +152,13 @@ function isShortLink(
   ) {
     return false;
   }
+  if (lengthM <= SAME_JUNCTION_M) {
+    return true;
+  }
   const [here, there] = [points[0], startOf(back)].map(point =>
     streetsPassing(graph, point),
   );
-  return (
-    lengthM <= SAME_JUNCTION_M ||
-    here.some(name => name !== back.segment.name && there.includes(name))
-  );
+  return here.some(name => name !== back.segment.name && there.includes(name));
 }
 
 /** The named streets that both reach the point and leave it. */

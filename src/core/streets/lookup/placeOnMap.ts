@@ -10,7 +10,7 @@ import {
 } from '../map/matching';
 import {numberWords} from '../map/numberWords';
 import type {StreetMap} from '../map/StreetMap';
-import {labelOf} from '../map/wayKinds';
+import {isNamedOnSurface, labelOf} from '../map/wayKinds';
 import type {Place} from './Place';
 
 export const SURROUNDINGS_M = 250;
@@ -58,14 +58,7 @@ function nearestNamedStreet(
   map: StreetMap,
   point: LatLon,
 ): StreetMatch | undefined {
-  return nearestOf(
-    matchesNear(
-      map,
-      point,
-      SURROUNDINGS_M,
-      ({name, level}) => name !== '' && level !== 'tunnel',
-    ),
-  );
+  return nearestOf(matchesNear(map, point, SURROUNDINGS_M, isNamedOnSurface));
 }
 
 function placeOnStreet(

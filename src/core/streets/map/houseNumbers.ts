@@ -58,7 +58,7 @@ export function addressAt(
     isOnSide(frontage, point, side),
   );
   return minBy(sameSide.length > 0 ? sameSide : frontages, frontage =>
-    metresToDoorstep(frontage, point, lengthOf(side)),
+    metresToDoorstep(frontage, point, magnitudeOf(side)),
   )?.address;
 }
 
@@ -121,7 +121,7 @@ function directionAcross(
   point: LatLon,
 ): XY {
   const toPoint = offsetFrom(foot, point);
-  if (lengthOf(toPoint) > ON_CENTRE_LINE_M) {
+  if (magnitudeOf(toPoint) > ON_CENTRE_LINE_M) {
     return scaledTo(toPoint, 1);
   }
   const along = offsetFrom(segment.points[edge], segment.points[edge + 1]);
@@ -149,7 +149,7 @@ function frontagesWithin(
     .filter(
       ({foot, distanceM}) =>
         distanceM <= MAX_SETBACK_M &&
-        lengthOf(offsetFrom(match.foot, foot)) <= reachM,
+        magnitudeOf(offsetFrom(match.foot, foot)) <= reachM,
     );
 }
 
@@ -173,7 +173,7 @@ function frontageOf(
 function isOnSide({foot, address}: Frontage, point: LatLon, side: XY): boolean {
   const outward = offsetFrom(foot, address);
   return (
-    lengthOf(side) > ON_CENTRE_LINE_M &&
+    magnitudeOf(side) > ON_CENTRE_LINE_M &&
     dot(outward, side) > 0 &&
     dot(outward, offsetFrom(foot, point)) > 0
   );
@@ -202,11 +202,11 @@ function dot(a: XY, b: XY): number {
   return a.x * b.x + a.y * b.y;
 }
 
-function lengthOf({x, y}: XY): number {
+function magnitudeOf({x, y}: XY): number {
   return Math.hypot(x, y);
 }
 
 function scaledTo(vector: XY, length: number): XY {
-  const scale = length / (lengthOf(vector) || 1);
+  const scale = length / (magnitudeOf(vector) || 1);
   return {x: vector.x * scale, y: vector.y * scale};
 }

@@ -55,6 +55,10 @@ export function isStreet(segment: StreetSegment): boolean {
   return segment.name !== '' || isRoad(segment);
 }
 
+export function isNamedOnSurface({name, level}: StreetSegment): boolean {
+  return name !== '' && level !== 'tunnel';
+}
+
 /** What the way is called aloud. */
 export function labelOf(segment: StreetSegment): string {
   if (segment.name) {

@@ -41,7 +41,7 @@ type LandmarkRow = [
   lon: number,
 ];
 
-interface StreetFile {
+interface StoredStreets {
   format: number;
   areaId: string;
   segments: SegmentRow[];
@@ -54,7 +54,7 @@ export function writeStreetFile(areaId: string, data: StreetData): string {
     data.addresses,
     ({street, isEstimate}) => `${isEstimate} ${street}`,
   );
-  const file: StreetFile = {
+  const file: StoredStreets = {
     format: FORMAT,
     areaId,
     segments: data.segments.map(
@@ -93,7 +93,7 @@ export function writeStreetFile(areaId: string, data: StreetData): string {
 
 /** Throws unless the text is a whole street file. */
 export function readStreetFile(text: string): StreetData {
-  const file: StreetFile = JSON.parse(text);
+  const file: StoredStreets = JSON.parse(text);
   if (file.format !== FORMAT) {
     throw new Error(`Unknown street file format: ${file.format}`);
   }

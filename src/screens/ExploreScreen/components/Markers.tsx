@@ -7,8 +7,8 @@ import {mapContentsAtom} from '@/atoms/map';
 import {favouritesAtom} from '@/atoms/saved';
 import {useVisibleAtom} from '@/hooks/useVisibleAtom';
 import type {LatLon} from '@/models/Geo';
-import {boxAround, containsPoint} from '@/utils/box';
-import {type CentredView, toCanvas, viewRadiusM} from '@/utils/projection';
+import {containsPoint} from '@/utils/box';
+import {type CentredView, boxInView, toCanvas} from '@/utils/projection';
 
 const WIDEST_SPAN_M = {stop: 400, crossing: 200};
 
@@ -25,7 +25,7 @@ const CROSSHAIR = 'M-9 0H9M0 -9V9';
 export function Markers({view}: {view: CentredView}): ReactElement {
   const {colour} = useTheme();
   const {landmarks} = useVisibleAtom(mapContentsAtom);
-  const box = boxAround(view.centre, viewRadiusM(view));
+  const box = boxInView(view);
   const favourites = useAtomValue(favouritesAtom).filter(favourite =>
     containsPoint(box, favourite),
   );
