@@ -164,3 +164,14 @@ it('does not move a place that is renamed', async () => {
 
   expect(saved(app)).toMatchObject([{name: 'Work', ...at(0, 900)}]);
 });
+
+it('saves a favourite with its alert switched off', async () => {
+  const app = await addingAPlace();
+  await app.tap('Alert when near');
+
+  await saveAs(app, 'Stop');
+
+  expect(saved(app)).toMatchObject([
+    {alertEnabled: false, alertDistanceM: 100},
+  ]);
+});

@@ -110,3 +110,20 @@ it.each([
 
   expect(screen.getByText(words)).toBeVisible();
 });
+
+it.each([
+  ['Decrease', '50%'],
+  ['Increase', '200%'],
+])('%s stops the speech rate at %s', async (direction, rate) => {
+  await inSettings(...Array(5).fill(`${direction} Speech rate`));
+
+  expect(screen.getByLabelText(`Speech rate, ${rate}`)).toBeVisible();
+});
+
+it('opens the map heading up once that is the default', async () => {
+  await inSettings('Open the map heading up', 'Back', 'Explore Map');
+
+  expect(
+    screen.getByRole('button', {name: 'Switch to north up'}),
+  ).toBeVisible();
+});

@@ -57,3 +57,14 @@ it("keeps the last alert for its own Repeat, on Monitor's screen", async () => {
 
   expect(app.lastHeard()).toMatch(/^Approaching Office/);
 });
+
+it('narrows the destinations as the user types', async () => {
+  const app = await renderApp();
+  await app.saved('Home', [0, 0]);
+  await app.saved('Office', [0, 1000]);
+  await app.tap('Report');
+
+  await app.type('Search favourites', 'off');
+
+  expect(screen.getByText(/^(Home|Office)$/)).toHaveTextContent('Office');
+});
